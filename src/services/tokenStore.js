@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+const TOKEN_KEY = 'wardwell.sessionToken';
+// The background notification check reads the token while the phone is locked.
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
+};
