@@ -1,6 +1,7 @@
 // Jest set-up: replaces the native camera and video views with views that keep their props.
 
 jest.mock('expo-camera', () => {
+  const { createPermissionHook } = require('expo');
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
   const permission = { status: 'granted', granted: true, canAskAgain: true };
@@ -15,14 +16,16 @@ jest.mock('expo-camera', () => {
     return <View testID="camera-view" {...props} />;
   }
 
-  return {
-    CameraView,
-    cameraHandle,
-    Camera: {
-      getCameraPermissionsAsync: jest.fn(async () => permission),
-      requestCameraPermissionsAsync: jest.fn(async () => permission),
-    },
+  const Camera = {
+    getCameraPermissionsAsync: jest.fn(async () => permission),
+    requestCameraPermissionsAsync: jest.fn(async () => permission),
   };
+  const useCameraPermissions = createPermissionHook({
+    getMethod: Camera.getCameraPermissionsAsync,
+    requestMethod: Camera.requestCameraPermissionsAsync,
+  });
+
+  return { Camera, CameraView, cameraHandle, useCameraPermissions };
 });
 
 jest.mock('expo-video', () => {

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import InlineVideo from './InlineVideo';
+import MediaThumbnail from './MediaThumbnail';
+import RemovedMedia from './RemovedMedia';
+import UploadOverlay from './UploadOverlay';
+
+/** Photos fill rows of two. Of an odd number, the first has a row of its own. */
+function getWideTileStyle(index, photoCount) {
+  return index === 0 && photoCount % 2 === 1 ? styles.fullRowTile : styles.halfRowTile;
+}
+
+/**
+ * Shows `media`: the files of an issue or update, or the attachments of a draft. Photos are
+ * squares of `size`, or fill the row with `variant="wide"`. `uploadProgress` is by media id.
+ */
+export default function MediaGallery({ issueId, media, variant, size = 72, uploadProgress, style }) {
+  if (media.length === 0) {
+    return null;
+  }
+  const removedFiles = media.filter((file) => file.removedAt);
+  const photos = media.filter((file) => !file.removedAt && file.type === 'image');
+  const videos = media.filter((file) => !file.removedAt && file.type === 'video');
+  const squareStyle = { width: size, height: size };
+
+  return (
+    <View style={[styles.gallery, style]}>
+      {photos.map((photo, index) => (
+        <View key={photo.id} style={variant === 'wide' ? getWideTileStyle(index, photos.length) : squareStyle}>
+          <MediaThumbnail issueId={issueId} media={photo} siblings={photos} style={StyleSheet.absoluteFill} />
+          <UploadOverlay progress={uploadProgress?.[photo.id]} />
+        </View>
+      ))}
+      {videos.map((video) => (
+        <View key={video.id} style={styles.fullRow}>
+          <InlineVideo issueId={issueId} media={video} />
+          <UploadOverlay progress={uploadProgress?.[video.id]} />
+        </View>
+      ))}
+      {removedFiles.map((file) => (
+        <View key={file.id} style={styles.fullRow}>
+          <RemovedMedia media={file} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fullRow: { width: '100%' },
+  fullRowTile: { width: '100%', height: 152 },
+  halfRowTile: { flexGrow: 1, flexBasis: '40%', height: 116 },
+});

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../constants/theme';
+import { useMediaSource } from '../../hooks/useMediaSource';
+import Spinner from '../Spinner';
+import MediaMessage from './MediaMessage';
+import ZoomableView from './ZoomableView';
+import { fitInside } from './zoomGeometry';
+
+/** A photo at full resolution. `frame` is the size of its page. */
+export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
+  const { t } = useTranslation();
+  const { source, hasFailed, markFailed, retryLoad } = useMediaSource(media, 'full');
+  const [aspectRatio, setAspectRatio] = useState(null);
+
+  if (hasFailed) {
+    return <MediaMessage icon="cloud-offline-outline" message={t('media:loadFailed.image')} onRetry={retryLoad} />;
+  }
+  return (
+    <ZoomableView
+      frame={frame}
+      content={aspectRatio ? fitInside(frame, aspectRatio) : frame}
+      isZoomed={isZoomed}
+      onZoomChange={onZoomChange}
+    >
+      {!aspectRatio && <Spinner color={colors.white} style={StyleSheet.absoluteFill} />}
+      <Image
+        testID="viewer-image"
+        accessible
+        accessibilityLabel={t('media:photo')}
+        source={source}
+        contentFit="contain"
+        // Zooming needs every pixel.
+        allowDownscaling={false}
+        onLoad={(event) => setAspectRatio(event.source.width / event.source.height)}
+        onError={markFailed}
+        style={StyleSheet.absoluteFill}
+      />
+    </ZoomableView>
+  );
+}
