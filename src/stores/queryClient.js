@@ -1,0 +1,28 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+// These codes mean that the account may no longer see the data, rather than that a fetch failed.
+const EVICTING_ERROR_CODES = ['forbidden', 'area_not_found', 'hospital_mismatch'];
+
+function evictRefusedData(error, query) {
+  if (EVICTING_ERROR_CODES.includes(error.code)) {
+    query.setState({ data: undefined, dataUpdatedAt: 0 });
+  }
+}
+
+/** Holds the signed-in account's server data. It is cleared whenever a session starts or ends. */
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: evictRefusedData }),
+  defaultOptions: {
+    // Offline, a request fails at once instead of pausing. liveUpdates refetches on recovery.
+    queries: { networkMode: 'always', retry: false, staleTime: 30_000, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: Infinity },
+  },
+});
+
+/** Marks the matching queries stale and refetches those on screen. Never rejects. */
+export async function refreshQueries(filters) {
+  // A request in flight may have read the old state, and cancelling it could drop a next page.
+  const options = { cancelRefetch: false };
+  await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, options);
+  await queryClient.invalidateQueries(filters, options);
+}
