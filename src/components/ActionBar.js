@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, shadows, spacing } from '../constants/theme';
+import ButtonRow from './ButtonRow';
+import Text from './Text';
+
+/** The bar of main actions at the bottom of a screen. `hint` says why they are disabled. */
+export default function ActionBar({ hint, children }) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      {Boolean(hint) && (
+        <Text variant="meta" align="center">
+          {hint}
+        </Text>
+      )}
+      <ButtonRow>{children}</ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
+    boxShadow: shadows.bar,
+  },
+});

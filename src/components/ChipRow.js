@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+export default function ChipRow({ style, children }) {
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 7 },
+});

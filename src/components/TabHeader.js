@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../constants/theme';
+import Text from './Text';
+
+export default function TabHeader({ title, subtitle, children }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text variant="tabTitle" role="heading" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" color={colors.meta} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.controls}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  // The minimum height keeps the content still when a subtitle with counts loads.
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minHeight: 52 },
+  subtitle: { marginTop: -3 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

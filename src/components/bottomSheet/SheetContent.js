@@ -1,0 +1,68 @@
+import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+import ButtonRow from '../ButtonRow';
+import Text from '../Text';
+
+function SheetContent({ title, subtitle, leading, footer, listProps, children }) {
+  const insets = useSafeAreaInsets();
+
+  const topSection = (
+    <View style={styles.topSection}>
+      <View style={styles.heading}>
+        {leading}
+        <View style={styles.fill}>
+          <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="meta" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+  const bottomSection = (
+    <View style={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}>
+      {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
+    </View>
+  );
+
+  if (!listProps) {
+    return (
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {topSection}
+        {bottomSection}
+      </BottomSheetScrollView>
+    );
+  }
+  return (
+    <View style={styles.fill}>
+      {topSection}
+      <BottomSheetFlatList
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.listContent}
+        {...listProps}
+      />
+      {bottomSection}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  topSection: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: 10 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  listContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: 10 },
+});
+
+// A closing sheet keeps its last content, although its owner has already cleared the data.
+export default memo(SheetContent, (previousProps, nextProps) => !nextProps.isOpen);

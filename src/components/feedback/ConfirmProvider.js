@@ -1,0 +1,33 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConfirmContext } from '../../hooks/useConfirm';
+import ConfirmDialog from './ConfirmDialog';
+
+/** Shows one dialog at a time. A second request replaces the first, whose caller never resumes. */
+export default function ConfirmProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const confirmAction = useCallback(
+    (dialogProps) => new Promise((resolve) => setRequest({ dialogProps, resolve })),
+    [],
+  );
+
+  function handleAnswer(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirmAction}>
+      <View collapsable={false} aria-hidden={request !== null} style={styles.content}>
+        {children}
+      </View>
+      {request && <ConfirmDialog {...request.dialogProps} onAnswer={handleAnswer} />}
+    </ConfirmContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, fonts, radii, sizes, spacing, typography } from '../../constants/theme';
+import Icon from '../Icon';
+
+/** The bordered box of a text field: an optional icon, the input, then `children`. */
+export default function InputBox({
+  icon,
+  hasError = false,
+  minHeight,
+  onFocus,
+  onBlur,
+  style,
+  children,
+  ...inputProps
+}) {
+  // Null outside a sheet. A sheet avoids the keyboard only for an input that reports its focus.
+  const sheet = useBottomSheetInternal(true);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    sheet?.animatedKeyboardState.set((state) => ({ ...state, target: event.nativeEvent.target }));
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <View style={[styles.box, inputProps.editable === false && styles.readOnly, style]}>
+      {(isFocused || hasError) && <View style={[styles.ring, hasError && styles.errorRing]} />}
+      {icon && <Icon name={icon} color={colors.meta} style={styles.icon} />}
+      <TextInput
+        placeholderTextColor={colors.meta}
+        cursorColor={colors.primary}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[styles.input, inputProps.multiline && styles.multiline, minHeight && { minHeight }]}
+        {...inputProps}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.field,
+    backgroundColor: colors.card,
+  },
+  readOnly: { backgroundColor: colors.fill },
+  // An overlay, because a wider border would move the text.
+  ring: {
+    position: 'absolute',
+    inset: -1,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.field,
+    pointerEvents: 'none',
+  },
+  errorRing: { borderColor: colors.danger },
+  icon: { marginLeft: 14, marginRight: -spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    fontFamily: fonts.regular,
+    fontSize: typography.bodyLarge.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 220,
+    lineHeight: typography.bodyLarge.lineHeight,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { countCharacters } from '../../api/formSchemas';
+import { colors, spacing } from '../../constants/theme';
+import Text from '../Text';
+import FieldError from './FieldError';
+import FieldLabel from './FieldLabel';
+import InputBox from './InputBox';
+
+/** `maxCount` adds a counter and never truncates. `accessory` goes between the label and the box. */
+export default function TextField({
+  label,
+  value,
+  hint,
+  error,
+  maxCount,
+  inlineLabel = false,
+  accessory,
+  style,
+  ...inputProps
+}) {
+  const characterCount = countCharacters(value);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!inlineLabel && <FieldLabel label={label} />}
+      {accessory}
+      <View style={styles.control}>
+        <InputBox
+          aria-label={label}
+          accessibilityHint={error || hint}
+          value={value}
+          hasError={Boolean(error)}
+          {...inputProps}
+        >
+          {inlineLabel && (
+            <Text variant="meta" aria-hidden style={styles.inlineLabel}>
+              {label}
+            </Text>
+          )}
+        </InputBox>
+        <FieldError message={error} />
+        {Boolean(hint || maxCount) && (
+          <View style={styles.footer}>
+            <Text variant="meta" style={styles.hint}>
+              {hint}
+            </Text>
+            {Boolean(maxCount) && (
+              <Text
+                variant="meta"
+                color={characterCount > maxCount ? colors.dangerText : colors.meta}
+              >
+                {characterCount}/{maxCount}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  control: { gap: spacing.xs },
+  inlineLabel: { maxWidth: '45%', marginRight: 14, textAlign: 'right' },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  hint: { flex: 1 },
+});

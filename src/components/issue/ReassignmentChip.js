@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { tones } from '../../constants/theme';
+import Chip from '../Chip';
+
+export default function ReassignmentChip({ assigneeFirstName }) {
+  const { t } = useTranslation();
+  const label = assigneeFirstName
+    ? t('issue:assigneeDeactivated', { name: assigneeFirstName })
+    : t('issue:needsReassignment');
+  return <Chip label={label} icon="swap-horizontal" tone={tones.warning} />;
+}
