@@ -1,0 +1,2 @@
+DROP FUNCTION queue_media_deletion CASCADE;
+DROP TABLE media_deletions;
