@@ -401,7 +401,8 @@ paths:
       summary: Stores a JPEG, MP4 or MOV file. Repeating an `id` returns the first result.
       description: >
         Only its owner can read the file until a report or an update attaches it. It is deleted
-        after 24 hours unattached. Only staff upload video.
+        after 24 hours unattached. Only staff upload video. An account holds at most 100 unattached
+        files or 500 MB of them; more gets 429.
       requestBody:
         required: true
         content:
@@ -435,6 +436,8 @@ paths:
         '200': { $ref: '#/components/responses/MediaFile' }
         '206': { $ref: '#/components/responses/MediaFile' }
         '304': { description: Not modified. }
+        '412': { description: A precondition header failed. }
+        '416': { description: The range starts after the end of the file. }
         default: { $ref: '#/components/responses/Failure' }
     delete:
       operationId: removeMedia
