@@ -8,10 +8,16 @@ import (
 
 // Lifetimes of sessions and of the two intermediate states of a sign-in.
 const (
-	UserSessionLifetime   = 30 * 24 * time.Hour
-	StaffSessionLifetime  = 7 * 24 * time.Hour
+	userSessionLifetime   = 30 * 24 * time.Hour
+	staffSessionLifetime  = 7 * 24 * time.Hour
 	SignInRequestLifetime = 30 * time.Minute
 	SignInCodeLifetime    = 60 * time.Second
+)
+
+// The refusals of a request's credentials.
+var (
+	ErrUnauthenticated    = NewError(CodeUnauthenticated, "Authorization must hold the bearer token of a current session")
+	ErrAccountDeactivated = NewError(CodeAccountDeactivated, "the account is deactivated")
 )
 
 // Session is one sign-in of an account on one device.
@@ -19,6 +25,16 @@ type Session struct {
 	ID        uuid.UUID
 	AccountID uuid.UUID
 	ExpiresAt time.Time
+}
+
+// NewSession returns a session that starts at now, for an account with role.
+func NewSession(accountID uuid.UUID, role Role, now time.Time) Session {
+	lifetime := staffSessionLifetime
+	if role == RoleUser {
+		lifetime = userSessionLifetime
+	}
+	// A token holds its expiry in whole seconds.
+	return Session{ID: uuid.New(), AccountID: accountID, ExpiresAt: now.Add(lifetime).Truncate(time.Second)}
 }
 
 // Identity is a person as the OpenID Connect provider describes them.
