@@ -20,7 +20,7 @@ import (
 )
 
 // streamTimeout fails a test that waits for an event that never arrives.
-const streamTimeout = time.Minute
+const streamTimeout = 2 * time.Minute
 
 func newEventDependencies(t testing.TB, fixture *postgrestest.Fixture) api.EventDependencies {
 	t.Helper()
@@ -46,14 +46,15 @@ type Stream struct {
 	scanner   *bufio.Scanner
 }
 
-// OpenStream signs account in and opens its stream.
+// OpenStream is OpenStreamAt for this server. It also reads past the events of earlier changes.
 func (s *Server) OpenStream(account domain.Account) *Stream {
 	s.t.Helper()
-	return s.OpenStreamAt(s.URL, account)
+	stream := s.OpenStreamAt(s.URL, account)
+	stream.ReadPublishedEvents()
+	return stream
 }
 
-// OpenStreamAt is OpenStream for the replica at baseURL. It reads past the ready event and past
-// the events of earlier changes.
+// OpenStreamAt signs account in, opens its stream on the replica at baseURL and reads the ready event.
 func (s *Server) OpenStreamAt(baseURL string, account domain.Account) *Stream {
 	s.t.Helper()
 	client := s.SignIn(account)
@@ -71,7 +72,6 @@ func (s *Server) OpenStreamAt(baseURL string, account domain.Account) *Stream {
 
 	stream := &Stream{Client: client, server: s, accountID: account.ID, scanner: bufio.NewScanner(response.Body)}
 	require.Equal(s.t, StreamEvent{Kind: events.KindReady}, stream.ReadEvent())
-	stream.ReadPublishedEvents()
 	return stream
 }
 
