@@ -86,6 +86,8 @@ export const test = baseTest.extend({
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       await context.addInitScript((settings) => (globalThis.wardwellDev = settings), devSettings);
+      // Metro would otherwise reload the page when a file is saved during a test.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
       await page.goto(url);
       return page;
