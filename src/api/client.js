@@ -1,11 +1,11 @@
-import axios, { AxiosError } from 'axios';
+import { AxiosError, create } from 'axios';
 
 import { ApiError, isSessionError } from './ApiError';
 import { getAccountDefaultResponse as errorSchema } from './generated/schemas';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export const httpClient = axios.create({
+export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
   // Writes an array as `status=new&status=assigned`.

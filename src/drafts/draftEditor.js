@@ -24,15 +24,19 @@ function applyLocation(draft, { area, qrToken } = {}) {
  * The form and the draft are the same record, so a kill during Submit leaves exactly one of them.
  */
 export function openDraftEditor({ kind, issueId, draftId }, { repository, queue, getTimestamp }) {
+  const createDraft = () => createComposingDraft({ kind, issueId, createdAt: getTimestamp() });
   let draft =
     repository.getDraft(draftId) ??
     findComposingDraft(repository.listDrafts(), { kind, issueId }) ??
-    createComposingDraft({ kind, issueId, createdAt: getTimestamp() });
+    createDraft();
   // Set from Submit onwards, unless the draft comes back failed or refused.
   let submission = null;
 
   function getLatestDraft() {
-    draft = repository.getDraft(draft.id) ?? draft;
+    const latest = repository.getDraft(draft.id) ?? draft;
+    // A second open form may have submitted the record. This form must not overwrite that draft.
+    const isSubmittedElsewhere = draft.status === 'composing' && latest.status !== 'composing';
+    draft = isSubmittedElsewhere ? createDraft() : latest;
     return draft;
   }
 
@@ -46,6 +50,7 @@ export function openDraftEditor({ kind, issueId, draftId }, { repository, queue,
     const positioned = previous.status === 'composing' ? appendToQueue(previous) : previous;
     const submitted = applySubmittedValues(applyLocation(positioned, location), values);
     const result = await queue.enqueueDraft(trackEdit(previous, submitted));
+    draft = repository.getDraft(draft.id) ?? draft;
     if (result.error) submission = null;
     return result;
   }
@@ -57,7 +62,7 @@ export function openDraftEditor({ kind, issueId, draftId }, { repository, queue,
   }
 
   return {
-    draftId: draft.id,
+    getDraftId: () => draft.id,
     initialValues: draft.formValues ?? draft.values ?? createEmptyValues(kind),
     isRestored: draft.formValues !== undefined,
     discardValues,

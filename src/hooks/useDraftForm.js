@@ -13,7 +13,7 @@ export function useDraftForm({ kind, issueId, draftId, area, qrToken }) {
   const service = useDraftStore((state) => state.service);
   const [editor] = useState(() => service.openEditor({ kind, issueId, draftId }));
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const draft = useDraftStore((state) => state.drafts.find(({ id }) => id === editor.draftId));
+  const draft = useDraftStore((state) => state.drafts.find(({ id }) => id === editor.getDraftId()));
 
   async function submitValues(values) {
     setIsSubmitting(true);

@@ -18,7 +18,7 @@ function getSignInState(errorCode) {
 
 /** Starts and ends sessions. None of its functions rejects. */
 export function createSessionController({ services, confirmOnline }) {
-  const { tokenStore, authBrowser, mediaFiles, crashReporter } = services;
+  const { tokenStore, authBrowser, mediaFiles, pushGateway, crashReporter } = services;
   const onError = (error) => crashReporter.recordError(error);
   let runtime = null;
   let cleanupPromise = Promise.resolve();
@@ -44,7 +44,12 @@ export function createSessionController({ services, confirmOnline }) {
 
   /** One failed deletion does not prevent the others. */
   function deleteCredentials(...otherDeletions) {
-    const deletions = [tokenStore.deleteToken(), deleteStoredAccount(), ...otherDeletions];
+    const deletions = [
+      tokenStore.deleteToken(),
+      deleteStoredAccount(),
+      pushGateway.unregister(),
+      ...otherDeletions,
+    ];
     cleanupPromise = Promise.all(deletions.map((deletion) => deletion.catch(onError)));
     return cleanupPromise;
   }

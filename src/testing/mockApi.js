@@ -5,6 +5,8 @@ import { AxiosError, CanceledError } from 'axios';
 
 import { httpClient } from '../api/client';
 
+export const EVERY_ROUTE = '.*';
+
 const STATUS_BY_ERROR_CODE = {
   unauthenticated: 401,
   account_deactivated: 401,
@@ -48,8 +50,11 @@ async function answerRequest(config) {
 
 httpClient.defaults.adapter = (config) =>
   new Promise((resolve, reject) => {
-    config.signal?.addEventListener('abort', () => reject(new CanceledError()));
-    answerRequest(config).then(resolve, reject);
+    const cancelRequest = () => reject(new CanceledError());
+    config.signal?.addEventListener('abort', cancelRequest);
+    answerRequest(config)
+      .then(resolve, reject)
+      .finally(() => config.signal?.removeEventListener('abort', cancelRequest));
   });
 
 afterEach(() => {
