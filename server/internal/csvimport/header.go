@@ -1,23 +1,37 @@
 package csvimport
 
 import (
-	"fmt"
+	"regexp"
+	"strings"
 
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
 )
 
-// maxHeaderSearchRows is how many rows with content are candidates for the header.
+// maxHeaderSearchRows is how many non-empty rows are candidates for the header.
 const maxHeaderSearchRows = 20
 
 // delimiters starts with the tab, so that commas and semicolons stay text in a single column.
-var delimiters = []rune{'\t', ',', ';', '|'}
+const delimiters = "\t,;|"
+
+var remarkPattern = regexp.MustCompile(`\([^)]*\)`)
 
 // schema describes the columns of one kind of import.
 type schema struct {
 	// keyColumn is the column that every file must have.
 	keyColumn        contract.ImportColumn
 	columnsByHeading map[string]contract.ImportColumn
+}
+
+// findColumn ignores a remark in brackets, as in "Floor (optional)". A heading that holds a
+// delimiter names no column, because its row was split at the wrong one.
+func (s schema) findColumn(heading string) (column contract.ImportColumn, isKnown bool) {
+	name := remarkPattern.ReplaceAllString(heading, "")
+	if strings.ContainsAny(name, delimiters) {
+		return "", false
+	}
+	column, isKnown = s.columnsByHeading[normalizeKeyword(name)]
+	return column, isKnown
 }
 
 // header is the row that names the columns.
@@ -49,7 +63,7 @@ func findHeader(text string, fileSchema schema) (header, error) {
 		return header{}, domain.NewFieldError(domain.CodeCSVHeaderMissing, string(fileSchema.keyColumn), reason)
 	}
 	if best.repeatedColumn != "" {
-		return header{}, newMalformedError(best.rowNumber, fmt.Sprintf("two headings name the column %s", best.repeatedColumn))
+		return header{}, newMalformedError(best.rowNumber, "two headings name the column "+string(best.repeatedColumn))
 	}
 	return best, nil
 }
@@ -78,7 +92,7 @@ func newHeader(source record, delimiter rune, fileSchema schema) header {
 		ignoredHeadings: []string{},
 	}
 	for index, heading := range source.cells {
-		column, isKnown := fileSchema.columnsByHeading[normalizeKeyword(heading)]
+		column, isKnown := fileSchema.findColumn(heading)
 		_, isRepeated := result.cellIndexes[column]
 		switch {
 		case isRepeated:

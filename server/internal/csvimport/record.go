@@ -11,11 +11,18 @@ import (
 	"wardwell/server/internal/domain"
 )
 
-// record is a row that has content. Its cells are cleaned, and end with the last non-empty one.
+// record is a row that is not empty. Its cells are cleaned, and end with the last non-empty one.
 type record struct {
 	// rowNumber counts as a spreadsheet does: a blank line is a row, a line break in a cell is not.
 	rowNumber int
 	cells     []string
+}
+
+func (r record) getCell(index int) string {
+	if index >= len(r.cells) {
+		return ""
+	}
+	return r.cells[index]
 }
 
 // readRecords yields each record of text, or csv_malformed for a row with a misplaced quote.

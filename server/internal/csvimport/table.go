@@ -72,6 +72,8 @@ func readRows(text string, fileHeader header) ([]row, error) {
 			continue
 		case err != nil:
 			return nil, err
+		case !hasValues(current, fileHeader):
+			continue
 		case len(rows) == MaxRows:
 			return nil, domain.NewError(domain.CodeCSVTooManyRows, "the file has more than %d rows", MaxRows)
 		default:
@@ -81,13 +83,20 @@ func readRows(text string, fileHeader header) ([]row, error) {
 	return rows, nil
 }
 
+// hasValues is false for a row that holds only a rule, or only a remark in an ignored column.
+func hasValues(source record, fileHeader header) bool {
+	for _, index := range fileHeader.cellIndexes {
+		if hasContent(source.getCell(index)) {
+			return true
+		}
+	}
+	return len(source.cells) > len(fileHeader.cells)
+}
+
 func newRow(source record, fileHeader header) row {
 	cells := map[contract.ImportColumn]string{}
 	for column, index := range fileHeader.cellIndexes {
-		cells[column] = ""
-		if index < len(source.cells) {
-			cells[column] = source.cells[index]
-		}
+		cells[column] = source.getCell(index)
 	}
 	return row{number: source.rowNumber, cells: cells, hasExtraCells: len(source.cells) > len(fileHeader.cells)}
 }

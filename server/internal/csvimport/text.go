@@ -9,7 +9,6 @@ import (
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
 
-	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
 )
 
@@ -24,10 +23,26 @@ func decodeText(content []byte) (string, error) {
 	return text, nil
 }
 
-// cleanCell removes the differences that a spreadsheet does not show: padding, repeated or
-// non-breaking spaces, a wrapped line, and accents stored as separate code points.
+// cleanCell removes the differences that a spreadsheet does not show: invisible characters,
+// padding, repeated or non-breaking spaces, a wrapped line, and accents as separate code points.
 func cleanCell(cell string) string {
-	return norm.NFC.String(strings.Join(strings.Fields(contract.TrimText(cell)), " "))
+	return norm.NFC.String(strings.Join(strings.Fields(strings.Map(dropInvisibleCharacter, cell)), " "))
+}
+
+// dropInvisibleCharacter keeps white space, and the joiners that shape Devanagari and emoji.
+func dropInvisibleCharacter(character rune) rune {
+	isInvisible := unicode.In(character, unicode.Cc, unicode.Cf)
+	if isInvisible && !unicode.In(character, unicode.White_Space, unicode.Join_Control) {
+		return -1
+	}
+	return character
+}
+
+// hasContent is false for an empty cell, and for a rule such as "-----".
+func hasContent(cell string) bool {
+	return strings.ContainsFunc(cell, func(character rune) bool {
+		return unicode.In(character, unicode.Letter, unicode.Number, unicode.So)
+	})
 }
 
 // normalizeKeyword reduces a heading, role or skill to lower-case letters and digits without

@@ -65,7 +65,7 @@ func readBoxHeader(file io.ReaderAt, parent box, offset int64) (box, error) {
 	if err != nil {
 		return box{}, fmt.Errorf("read box header at offset %d: %w", offset, err)
 	}
-	size, headerSize := int64(header.Size), int64(header.HeaderSize) //nolint:gosec // An overflow is negative and refused below.
+	size, headerSize := int64(header.Size), int64(header.HeaderSize)
 	if size < headerSize || size > remainder.Size() {
 		return box{}, fmt.Errorf("box at offset %d has size %d with %d bytes left", offset, header.Size, remainder.Size())
 	}
@@ -79,7 +79,7 @@ func readBoxHeader(file io.ReaderAt, parent box, offset int64) (box, error) {
 
 func readBoxPayload(file io.ReaderAt, source box, payload mp4.IBox) error {
 	size := source.countPayloadBytes()
-	if size < 0 || size > maxHeaderBoxBytes {
+	if size > maxHeaderBoxBytes {
 		return fmt.Errorf("box %s has %d bytes", source.path, size)
 	}
 	reader := io.NewSectionReader(file, source.payloadOffset, size)
