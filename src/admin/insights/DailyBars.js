@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { createChartProps, SERIES } from './chartConfig';
+
+const MAX_BAR_WIDTH = 13;
+
+function DailyBars({ days, plotWidth, axisWidth }) {
+  const dayWidth = plotWidth / days.length;
+  const barWidth = Math.min(dayWidth * 0.36, MAX_BAR_WIDTH);
+  const barGap = barWidth / 5;
+  const dayGap = dayWidth - 2 * barWidth - barGap;
+
+  const bars = days.flatMap((day) =>
+    SERIES.map(({ countName, color }, index) => ({
+      value: day[countName],
+      frontColor: color,
+      spacing: index === 0 ? barGap : dayGap,
+    })),
+  );
+
+  return (
+    <BarChart
+      {...createChartProps({ values: bars.map(({ value }) => value), plotWidth, axisWidth })}
+      disablePress
+      data={bars}
+      barWidth={barWidth}
+      barBorderRadius={barWidth / 3}
+      initialSpacing={dayGap / 2}
+    />
+  );
+}
+
+export default memo(DailyBars);
