@@ -14,7 +14,9 @@ export default class ErrorBoundary extends Component {
 
   render() {
     if (this.state.hasCrashed) {
-      return <CrashFallback error={this.state.error} onRestart={() => this.setState(INITIAL_STATE)} />;
+      return (
+        <CrashFallback error={this.state.error} onRestart={() => this.setState(INITIAL_STATE)} />
+      );
     }
     return this.props.children;
   }

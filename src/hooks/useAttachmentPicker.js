@@ -63,7 +63,8 @@ export function useAttachmentPicker({ attachments, allowsVideo, onChange, onPrep
   }
 
   async function openCamera() {
-    const reason = countRefusal ?? ((await cameraPermission.requestPermission()) ? null : 'cameraDenied');
+    const reason =
+      countRefusal ?? ((await cameraPermission.requestPermission()) ? null : 'cameraDenied');
     showRefusal(reason);
     if (!reason) {
       Keyboard.dismiss();
@@ -76,7 +77,9 @@ export function useAttachmentPicker({ attachments, allowsVideo, onChange, onPrep
     showRefusal(reason);
     if (!reason) {
       const selectionLimit = LIMITS.photoMaxCount - attachments.length;
-      await addAssets(() => mediaPicker.pickFromLibrary({ selectionLimit, allowsVideo: canAddVideo }));
+      await addAssets(() =>
+        mediaPicker.pickFromLibrary({ selectionLimit, allowsVideo: canAddVideo }),
+      );
     }
   }
 

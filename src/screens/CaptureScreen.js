@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../api/contract';
 import IconButton from '../components/IconButton';
@@ -28,7 +28,7 @@ export default function CaptureScreen({ navigation, route }) {
   const [mode, setMode] = useState('picture');
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [previewArea, setPreviewArea] = useState(null);
+  const [previewArea, setPreviewArea] = useState(useWindowDimensions());
   const { cameraRef, startedAt, isCapturing, isRecording, hasFailed, markFailed, pressShutter } =
     useCameraCapture({ mode, onCapture: returnAsset });
 
@@ -50,8 +50,11 @@ export default function CaptureScreen({ navigation, route }) {
 
   return (
     <MediaScreenFrame title={t('media:camera')} action={torchButton} onClose={navigation.goBack}>
-      <View testID="preview-area" onLayout={(event) => setPreviewArea(event.nativeEvent.layout)} style={styles.previewArea}>
-        {isFocused && previewArea && (
+      <View
+        onLayout={(event) => setPreviewArea(event.nativeEvent.layout)}
+        style={styles.previewArea}
+      >
+        {isFocused && (
           <View style={[styles.preview, fitInside(previewArea, ASPECT_RATIOS[mode])]}>
             <CameraView
               ref={cameraRef}
@@ -67,12 +70,20 @@ export default function CaptureScreen({ navigation, route }) {
             />
           </View>
         )}
-        {hasFailed && <Notice announce variant="danger" message={t('media:capture.failed')} style={styles.failure} />}
+        {hasFailed && (
+          <Notice
+            announce
+            variant="danger"
+            message={t('media:capture.failed')}
+            style={styles.failure}
+          />
+        )}
       </View>
       <View style={styles.controls}>
         <Text variant="bodySmall" color={colors.darkBody} align="center">
           {t('media:capture.privacyHint')}
-          {mode === 'video' && `\n${t('media:capture.videoHint', { maxSeconds: LIMITS.videoMaxSeconds })}`}
+          {mode === 'video' &&
+            `\n${t('media:capture.videoHint', { maxSeconds: LIMITS.videoMaxSeconds })}`}
         </Text>
         <ShutterButton
           mode={mode}
@@ -95,9 +106,19 @@ export default function CaptureScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  previewArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  previewArea: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   preview: { position: 'absolute', backgroundColor: colors.black },
-  failure: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, bottom: spacing.md },
-  controls: { alignItems: 'center', gap: spacing.card, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  failure: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.md,
+  },
+  controls: {
+    alignItems: 'center',
+    gap: spacing.card,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   modeRow: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

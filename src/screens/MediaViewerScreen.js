@@ -75,7 +75,9 @@ export default function MediaViewerScreen({ navigation, route }) {
         <MediaMessage icon="lock-closed-outline" message={getErrorMessage(t, issueQuery.error)} />
       ) : (
         // A video must not keep playing behind a screen that a notification opens.
-        (isFocused || type === 'image') && <MediaPager items={items} index={index} onIndexChange={setIndex} />
+        (isFocused || type === 'image') && (
+          <MediaPager items={items} index={index} onIndexChange={setIndex} />
+        )
       )}
     </MediaScreenFrame>
   );

@@ -37,7 +37,16 @@ async function deleteFile({ accountId, fileName }) {
 }
 
 /** Streams a stored file as the multipart part `file`. Resolves on every HTTP status. */
-async function uploadFile({ url, token, accountId, fileName, mimeType, fields, onProgress, signal }) {
+async function uploadFile({
+  url,
+  token,
+  accountId,
+  fileName,
+  mimeType,
+  fields,
+  onProgress,
+  signal,
+}) {
   const file = getFile({ accountId, fileName });
   if (!file.exists) {
     throw new FileMissingError(fileName);

@@ -46,7 +46,11 @@ export default function AttachmentField({
           <IconButton
             icon="close"
             size={hasVideo ? 40 : 28}
-            label={hasVideo ? t('media:remove.video') : t('media:removePhotoNumber', { position: index + 1 })}
+            label={
+              hasVideo
+                ? t('media:remove.video')
+                : t('media:removePhotoNumber', { position: index + 1 })
+            }
             onPress={() => picker.removeAttachment(attachment.id)}
             style={hasVideo ? styles.removeVideo : styles.removePhoto}
           />
@@ -67,8 +71,20 @@ export default function AttachmentField({
         {picker.isPreparing && <Spinner aria-label={t('media:preparing')} style={styles.tile} />}
         {!hasVideo && (
           <>
-            <AddTile icon="camera" label={t('media:camera')} size={TILE_SIZE} disabled={isLocked} onPress={picker.openCamera} />
-            <AddTile icon="images" label={t('media:library')} size={TILE_SIZE} disabled={isLocked} onPress={picker.openLibrary} />
+            <AddTile
+              icon="camera"
+              label={t('media:camera')}
+              size={TILE_SIZE}
+              disabled={isLocked}
+              onPress={picker.openCamera}
+            />
+            <AddTile
+              icon="images"
+              label={t('media:library')}
+              size={TILE_SIZE}
+              disabled={isLocked}
+              onPress={picker.openLibrary}
+            />
           </>
         )}
       </View>
@@ -79,7 +95,12 @@ export default function AttachmentField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
-  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.tile, backgroundColor: colors.fill },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: radii.tile,
+    backgroundColor: colors.fill,
+  },
   fullRow: { width: '100%' },
   removePhoto: { position: 'absolute', top: -10, right: -10 },
   removeVideo: { position: 'absolute', top: spacing.xs, right: spacing.xs },

@@ -17,7 +17,11 @@ export default function CaptureModeSwitch({ mode, disabled, onChange }) {
           aria-selected={option === mode}
           disabled={disabled}
           onPress={() => onChange(option)}
-          style={({ pressed }) => [styles.tab, pressed && styles.pressed, option === mode && styles.selected]}
+          style={({ pressed }) => [
+            styles.tab,
+            pressed && styles.pressed,
+            option === mode && styles.selected,
+          ]}
         >
           <Text variant="labelStrong" color={option === mode ? colors.text : colors.white}>
             {label}
@@ -29,7 +33,11 @@ export default function CaptureModeSwitch({ mode, disabled, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.translucentWhite },
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.pill,
+    backgroundColor: colors.translucentWhite,
+  },
   tab: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -26,7 +26,11 @@ export default function InlineVideo({ issueId, media }) {
   }
   return (
     <LinearGradient colors={[colors.body, colors.text]} style={styles.frame}>
-      <PlayOverlay durationSec={media.durationSec} tone={tones.solid} onPress={() => setIsStarted(true)} />
+      <PlayOverlay
+        durationSec={media.durationSec}
+        tone={tones.solid}
+        onPress={() => setIsStarted(true)}
+      />
       <IconButton
         icon="expand"
         variant="translucent"

@@ -15,7 +15,14 @@ function getWideTileStyle(index, photoCount) {
  * Shows `media`: the files of an issue or update, or the attachments of a draft. Photos are
  * squares of `size`, or fill the row with `variant="wide"`. `uploadProgress` is by media id.
  */
-export default function MediaGallery({ issueId, media, variant, size = 72, uploadProgress, style }) {
+export default function MediaGallery({
+  issueId,
+  media,
+  variant,
+  size = 72,
+  uploadProgress,
+  style,
+}) {
   if (media.length === 0) {
     return null;
   }
@@ -27,8 +34,16 @@ export default function MediaGallery({ issueId, media, variant, size = 72, uploa
   return (
     <View style={[styles.gallery, style]}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={variant === 'wide' ? getWideTileStyle(index, photos.length) : squareStyle}>
-          <MediaThumbnail issueId={issueId} media={photo} siblings={photos} style={StyleSheet.absoluteFill} />
+        <View
+          key={photo.id}
+          style={variant === 'wide' ? getWideTileStyle(index, photos.length) : squareStyle}
+        >
+          <MediaThumbnail
+            issueId={issueId}
+            media={photo}
+            siblings={photos}
+            style={StyleSheet.absoluteFill}
+          />
           <UploadOverlay progress={uploadProgress?.[photo.id]} />
         </View>
       ))}

@@ -18,7 +18,9 @@ export default function MediaMessage({ icon, message, onRetry }) {
       <Text role="alert" color={colors.white} align="center">
         {message}
       </Text>
-      {onRetry && <Button compact variant="translucent" label={t('common:retry')} onPress={onRetry} />}
+      {onRetry && (
+        <Button compact variant="translucent" label={t('common:retry')} onPress={onRetry} />
+      )}
     </View>
   );
 }

@@ -50,12 +50,6 @@ export default function MediaPager({ items, index, onIndexChange }) {
     );
   }
 
-  function renderArrow(icon, label, pageIndex) {
-    return (
-      <IconButton icon={icon} label={label} variant="translucent" disabled={!items[pageIndex]} onPress={() => showPage(pageIndex)} />
-    );
-  }
-
   return (
     <>
       <ScrollView
@@ -79,11 +73,27 @@ export default function MediaPager({ items, index, onIndexChange }) {
         ))}
       </ScrollView>
       <View style={styles.footer}>
-        {hasSeveralPages && renderArrow('chevron-back', t('media:viewer.previous'), index - 1)}
+        {hasSeveralPages && (
+          <IconButton
+            icon="chevron-back"
+            variant="translucent"
+            label={t('media:viewer.previous')}
+            disabled={index === 0}
+            onPress={() => showPage(index - 1)}
+          />
+        )}
         <Text variant="meta" color={colors.darkBody} align="center" style={styles.hint}>
           {currentItem.type === 'image' && !currentItem.removedAt && t('media:viewer.zoomHint')}
         </Text>
-        {hasSeveralPages && renderArrow('chevron-forward', t('media:viewer.next'), index + 1)}
+        {hasSeveralPages && (
+          <IconButton
+            icon="chevron-forward"
+            variant="translucent"
+            label={t('media:viewer.next')}
+            disabled={index === items.length - 1}
+            onPress={() => showPage(index + 1)}
+          />
+        )}
       </View>
     </>
   );

@@ -10,7 +10,14 @@ export default function MediaPlaceholder({ icon, label, style }) {
     <View style={[styles.placeholder, style]}>
       <Icon name={icon} color={colors.meta} />
       {/* The tile has the fixed size of the image that it replaces. */}
-      <Text variant="caption" color={colors.body} align="center" numberOfLines={2} adjustsFontSizeToFit style={styles.label}>
+      <Text
+        variant="caption"
+        color={colors.body}
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -15,8 +15,19 @@ export default function MediaScreenFrame({ title, action, onClose, children }) {
   return (
     <Screen dark style={{ paddingBottom: insets.bottom + spacing.card }}>
       <View style={styles.header}>
-        <IconButton icon="close" variant="translucent" label={t('common:close')} onPress={onClose} />
-        <Text role="heading" variant="cardTitle" color={colors.white} align="center" style={styles.title}>
+        <IconButton
+          icon="close"
+          variant="translucent"
+          label={t('common:close')}
+          onPress={onClose}
+        />
+        <Text
+          role="heading"
+          variant="cardTitle"
+          color={colors.white}
+          align="center"
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={styles.action}>{action}</View>

@@ -30,7 +30,11 @@ export default function MediaThumbnail({ issueId, media, siblings = [media], sty
       style={({ pressed }) => [styles.tile, style, pressed && styles.pressed]}
     >
       {hasFailed ? (
-        <MediaPlaceholder icon="cloud-offline-outline" label={t('media:notLoaded')} style={StyleSheet.absoluteFill} />
+        <MediaPlaceholder
+          icon="cloud-offline-outline"
+          label={t('media:notLoaded')}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <>
           <Icon name="image-outline" size={24} color={colors.controlBorder} />

@@ -5,7 +5,9 @@ import { colors, radii } from '../../constants/theme';
 
 export default function ShutterButton({ mode, isRecording, disabled, onPress }) {
   const { t } = useTranslation();
-  const videoLabel = t(isRecording ? 'media:capture.stopRecording' : 'media:capture.startRecording');
+  const videoLabel = t(
+    isRecording ? 'media:capture.stopRecording' : 'media:capture.startRecording',
+  );
 
   return (
     <Pressable
@@ -16,7 +18,14 @@ export default function ShutterButton({ mode, isRecording, disabled, onPress }) 
       style={[styles.ring, disabled && styles.disabled]}
     >
       {({ pressed }) => (
-        <View style={[styles.centre, mode === 'video' && styles.record, isRecording && styles.stop, pressed && styles.pressed]} />
+        <View
+          style={[
+            styles.centre,
+            mode === 'video' && styles.record,
+            isRecording && styles.stop,
+            pressed && styles.pressed,
+          ]}
+        />
       )}
     </Pressable>
   );

@@ -22,7 +22,12 @@ export default function UploadOverlay({ progress }) {
       ) : (
         <Icon name="checkmark-circle" color={colors.white} />
       )}
-      <ProgressBar progress={progress} label={t('media:uploading')} color={colors.gradientEnd} style={styles.bar} />
+      <ProgressBar
+        progress={progress}
+        label={t('media:uploading')}
+        color={colors.gradientEnd}
+        style={styles.bar}
+      />
     </View>
   );
 }

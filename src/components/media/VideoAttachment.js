@@ -23,5 +23,10 @@ export default function VideoAttachment({ attachment }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 16 / 9, overflow: 'hidden', borderRadius: radii.tile, backgroundColor: colors.body },
+  frame: {
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.body,
+  },
 });

@@ -34,7 +34,9 @@ export default function VideoSurface({ source, isPreview = false, onError, onEnd
         surfaceType="textureView"
         style={styles.video}
       />
-      {status === 'loading' && !isPreview && <Spinner color={colors.white} style={styles.spinner} />}
+      {status === 'loading' && !isPreview && (
+        <Spinner color={colors.white} style={styles.spinner} />
+      )}
     </>
   );
 }

@@ -17,7 +17,13 @@ export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
   const [aspectRatio, setAspectRatio] = useState(null);
 
   if (hasFailed) {
-    return <MediaMessage icon="cloud-offline-outline" message={t('media:loadFailed.image')} onRetry={retryLoad} />;
+    return (
+      <MediaMessage
+        icon="cloud-offline-outline"
+        message={t('media:loadFailed.image')}
+        onRetry={retryLoad}
+      />
+    );
   }
   return (
     <ZoomableView

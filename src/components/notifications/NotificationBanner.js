@@ -35,7 +35,12 @@ export default function NotificationBanner({ message, earlierCount, onPress, onD
           )}
         </View>
       </Touchable>
-      <IconButton icon="close" variant="plain" label={t('notifications:dismiss')} onPress={onDismiss} />
+      <IconButton
+        icon="close"
+        variant="plain"
+        label={t('notifications:dismiss')}
+        onPress={onDismiss}
+      />
     </Animated.View>
   );
 }
