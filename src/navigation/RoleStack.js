@@ -5,6 +5,7 @@ import AreaSignScreen from '../admin/setup/AreaSignScreen';
 import CsvImportScreen from '../admin/setup/CsvImportScreen';
 import PrintSignsScreen from '../admin/setup/PrintSignsScreen';
 import StaffFormScreen from '../admin/setup/StaffFormScreen';
+import FilteredIssuesScreen from '../admin/tracking/FilteredIssuesScreen';
 import CaptureScreen from '../screens/CaptureScreen';
 import MediaViewerScreen from '../screens/MediaViewerScreen';
 import AddUpdateScreen from '../staff/AddUpdateScreen';
@@ -33,6 +34,7 @@ const screensByRole = {
     Tabs: AdminTabs,
     IssueDetail: AdminIssueScreen,
     Insights: InsightsScreen,
+    FilteredIssues: FilteredIssuesScreen,
     AreaForm: AreaFormScreen,
     AreaSign: AreaSignScreen,
     PrintSigns: PrintSignsScreen,

@@ -25,7 +25,7 @@ const APP_ROUTE_NAMES = [
   'Tabs', 'IssueDetail', 'MediaViewer', 'Capture', 'Profile',
   'Report', 'MyIssues', 'AreaPicker', 'NewIssue',
   'Tasks', 'AddUpdate',
-  'Inbox', 'AllIssues', 'Insights',
+  'Inbox', 'AllIssues', 'Insights', 'FilteredIssues',
   'Setup', 'AreaForm', 'AreaSign', 'PrintSigns', 'StaffForm', 'CsvImport',
 ];
 

@@ -1,0 +1,60 @@
+import { useForm } from '@tanstack/react-form';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderWithProviders } from '../../testing/renderScreen';
+import FormTextField from './FormTextField';
+
+const noteValidators = { onChange: ({ value }) => (value === 'x' ? 'Too short.' : undefined) };
+
+function TestForm({ onRoomRender = () => {} }) {
+  const form = useForm({ defaultValues: { note: '', room: '' } });
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="note"
+        label="Note"
+        maxCount={5}
+        validators={noteValidators}
+      />
+      <Profiler id="room" onRender={onRoomRender}>
+        <FormTextField form={form} name="room" label="Room" />
+      </Profiler>
+    </>
+  );
+}
+
+function typeNote(text) {
+  fireEvent.changeText(screen.getByLabelText('Note'), text);
+}
+
+test('counts code points after trimming', () => {
+  renderWithProviders(<TestForm />);
+  typeNote(' 😀😀 ');
+  expect(screen.getByText('2/5')).toBeOnTheScreen();
+});
+
+test('keeps text that exceeds the limit', () => {
+  renderWithProviders(<TestForm />);
+  typeNote('1234567');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('1234567');
+});
+
+test('shows and announces a validation error', () => {
+  renderWithProviders(<TestForm />);
+  typeNote('x');
+  expect(screen.getByRole('alert')).toHaveTextContent('Too short.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too short.');
+});
+
+test('typing does not re-render another field', () => {
+  const onRoomRender = jest.fn();
+  renderWithProviders(<TestForm onRoomRender={onRoomRender} />);
+  onRoomRender.mockClear();
+
+  typeNote('abc');
+
+  expect(onRoomRender).not.toHaveBeenCalled();
+});

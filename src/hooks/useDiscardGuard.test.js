@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import Button from '../components/Button';
+import { renderScreen, TEST_ROUTE_NAME } from '../testing/renderScreen';
+import { useDiscardGuard } from './useDiscardGuard';
+
+function TestForm({ navigation, hasChanges, onDiscard }) {
+  const allowLeaving = useDiscardGuard(hasChanges, { onDiscard });
+
+  function saveForm() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <Button label="Leave" onPress={() => navigation.goBack()} />
+      <Button label="Save" onPress={saveForm} />
+    </>
+  );
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('leaves an unchanged form without asking', () => {
+  const { navigation } = renderScreen(<TestForm hasChanges={false} />);
+  pressButton('Leave');
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
+});
+
+test('stays on a changed form after "Keep editing"', async () => {
+  const { navigation } = renderScreen(<TestForm hasChanges />);
+
+  pressButton('Leave');
+  pressButton('Keep editing');
+
+  await screen.findByRole('button', { name: 'Leave' });
+  expect(navigation.getCurrentRoute().name).toBe(TEST_ROUTE_NAME);
+});
+
+test('discards and leaves a changed form after "Discard"', async () => {
+  const onDiscard = jest.fn();
+  const { navigation } = renderScreen(<TestForm hasChanges onDiscard={onDiscard} />);
+
+  pressButton('Leave');
+  pressButton('Discard');
+
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
+  expect(onDiscard).toHaveBeenCalled();
+});
+
+test('leaves a saved form without asking', async () => {
+  const { navigation } = renderScreen(<TestForm hasChanges />);
+  pressButton('Save');
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
+});
