@@ -34,9 +34,12 @@ linters:
         postgres:
           files: ['**/internal/postgres/**', '**/internal/contract/**', '!$test']
           list-mode: lax
-          allow: [wardwell/server/internal/domain, wardwell/server/migrations]
+          allow:
+            - wardwell/server/internal/domain
+            - wardwell/server/internal/events
+            - wardwell/server/migrations
           deny:
-            - { pkg: wardwell/server, desc: The store and the contract import only the domain. }
+            - { pkg: wardwell/server, desc: The store and the contract import no layer above them. }
         below-api:
           files:
             - '**/internal/**'

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"bytes"
+	"compress/gzip"
 	"fmt"
 	"io"
 	"net/http"
@@ -54,11 +55,17 @@ func validateResponse(request *http.Request, response *Response) error {
 	if contentType := response.Header.Get("Content-Type"); !strings.HasPrefix(contentType, "application/json") {
 		return validateContentType(route.Operation.Responses, response.Status, contentType)
 	}
+	body := io.NopCloser(bytes.NewReader(response.Body))
+	if response.Header.Get("Content-Encoding") == "gzip" {
+		if body, err = gzip.NewReader(body); err != nil {
+			return err
+		}
+	}
 	return openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
 		Status:                 response.Status,
 		Header:                 response.Header,
-		Body:                   io.NopCloser(bytes.NewReader(response.Body)),
+		Body:                   body,
 		Options:                &openapi3filter.Options{IncludeResponseStatus: true},
 	})
 }

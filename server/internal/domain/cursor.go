@@ -11,6 +11,9 @@ import (
 	"github.com/google/uuid"
 )
 
+// cursorTimeLayout is UTC with the microsecond precision of the database.
+const cursorTimeLayout = "20060102150405.000000"
+
 // Cursor is the sort key of the last issue on a page.
 type Cursor struct {
 	// NeedsReassignment is the first sort key of the Inbox. Other lists ignore it.
@@ -26,7 +29,7 @@ func NewCursor(issue Issue) Cursor {
 
 // String encodes the cursor as opaque, URL-safe text.
 func (c Cursor) String() string {
-	fields := fmt.Sprintf("%t,%s,%s", c.NeedsReassignment, c.CreatedAt.Format(time.RFC3339Nano), c.ID)
+	fields := fmt.Sprintf("%t,%s,%s", c.NeedsReassignment, c.CreatedAt.UTC().Format(cursorTimeLayout), c.ID)
 	return base64.RawURLEncoding.EncodeToString([]byte(fields))
 }
 
@@ -41,7 +44,7 @@ func ParseCursor(text string) (Cursor, error) {
 		return Cursor{}, fmt.Errorf("cursor has %d fields, expected 3", len(fields))
 	}
 	needsReassignment, flagErr := strconv.ParseBool(fields[0])
-	createdAt, timeErr := time.Parse(time.RFC3339Nano, fields[1])
+	createdAt, timeErr := time.Parse(cursorTimeLayout, fields[1])
 	id, idErr := uuid.Parse(fields[2])
 	if err := errors.Join(flagErr, timeErr, idErr); err != nil {
 		return Cursor{}, fmt.Errorf("parse cursor: %w", err)

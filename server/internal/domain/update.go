@@ -54,5 +54,12 @@ type IssueChange struct {
 }
 
 func newUpdate(id uuid.UUID, kind UpdateKind, author Account, now time.Time) Update {
-	return Update{ID: id, Kind: kind, AuthorID: author.ID, AuthorRole: author.Role, CreatedAt: now}
+	return Update{
+		ID:         id,
+		Kind:       kind,
+		AuthorID:   author.ID,
+		AuthorRole: author.Role,
+		AuthorName: author.DisplayName,
+		CreatedAt:  now,
+	}
 }

@@ -9,19 +9,32 @@ import (
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
 	"wardwell/server/migrations"
 )
 
-// Migrate applies the pending migrations of Wardwell's schema and of the job queue.
+// Migrate applies the pending migrations of Wardwell's schema and of the job queue. Simultaneous
+// calls run one after another.
 func Migrate(ctx context.Context, databaseURL string) error {
 	pool, err := openPool(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
 	defer pool.Close()
+
+	// River's migrator takes no lock of its own. Closing the connection releases this one.
+	lockConnection, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
+	if err != nil {
+		return fmt.Errorf("connect to database: %w", err)
+	}
+	defer lockConnection.Close(ctx)
+	if _, err := lockConnection.Exec(ctx, `SELECT pg_advisory_lock(hashtext('wardwell migrate'))`); err != nil {
+		return fmt.Errorf("lock migrations: %w", err)
+	}
+
 	if err := migrateSchema(pool); err != nil {
 		return fmt.Errorf("migrate schema: %w", err)
 	}

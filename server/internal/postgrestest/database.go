@@ -5,73 +5,94 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"fmt"
 	"net/url"
 	"os"
+	"strconv"
 	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/postgres"
 )
 
 const defaultDatabaseURL = "postgres://localhost:5432/wardwell_dev?sslmode=disable"
 
-// CreateDatabase returns the URL of a new, migrated database that is dropped after the test.
+// CreateDatabase returns the URL of a migrated database without rows that no other test is using.
+//
+// Dropping a database forces a checkpoint, which takes much longer than a typical test. So the
+// databases wardwell_test_0, wardwell_test_1 and so on are kept and reused, by later runs too. One
+// is recreated only if the migrations have changed or a test has altered its schema.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	templateName, err := prepareTemplateOnce()
-	require.NoError(t, err)
-	return cloneDatabase(t, templateName)
-}
+	server := connectToServer(t)
+	name := reserveDatabaseName(t, server)
+	databaseURL := formatDatabaseURL(t, name)
+	execStatement(t, server, `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+		WHERE datname = $1 AND backend_type = 'client backend'`, name)
 
-// CreateEmptyDatabase is CreateDatabase without the migrations.
-func CreateEmptyDatabase(t testing.TB) string {
-	t.Helper()
-	return cloneDatabase(t, "template0")
-}
-
-func cloneDatabase(t testing.TB, templateName string) string {
-	t.Helper()
-	name := "wardwell_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, execOnServer("CREATE DATABASE "+name+" TEMPLATE "+templateName))
-	t.Cleanup(func() {
-		require.NoError(t, execOnServer("DROP DATABASE "+name+" WITH (FORCE)"))
-	})
-	databaseURL, err := formatDatabaseURL(name)
-	require.NoError(t, err)
+	if err := resetDatabase(t.Context(), databaseURL); err != nil {
+		execStatement(t, server, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+		createNamedDatabase(t, server, name)
+		require.NoError(t, postgres.Migrate(t.Context(), databaseURL))
+		require.NoError(t, recordSchemaChecksum(t.Context(), databaseURL))
+	}
 	return databaseURL
 }
 
+// CreateEmptyDatabase returns the URL of a database without a schema. It is dropped after the test.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	server := connectToServer(t)
+	name := "wardwell_test_" + strings.ToLower(rand.Text())
+	createNamedDatabase(t, server, name)
+	t.Cleanup(func() { execStatement(t, server, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)") })
+	return formatDatabaseURL(t, name)
+}
+
+// reserveDatabaseName returns the first name that no test of any process holds. The reservation
+// lasts as long as the connection.
+func reserveDatabaseName(t testing.TB, server *pgx.Conn) string {
+	t.Helper()
+	for index := 0; ; index++ {
+		name := "wardwell_test_" + strconv.Itoa(index)
+		var isReserved bool
+		row := server.QueryRow(t.Context(), `SELECT pg_try_advisory_lock(hashtext($1))`, name)
+		require.NoError(t, row.Scan(&isReserved))
+		if isReserved {
+			return name
+		}
+	}
+}
+
+func createNamedDatabase(t testing.TB, server *pgx.Conn, name string) {
+	t.Helper()
+	execStatement(t, server, "CREATE DATABASE "+name+" TEMPLATE template0 ENCODING UTF8")
+	execStatement(t, server, "ALTER DATABASE "+name+" SET synchronous_commit = off")
+}
+
 // formatDatabaseURL returns the URL of the named database on the server that DATABASE_URL names.
-func formatDatabaseURL(name string) (string, error) {
+func formatDatabaseURL(t testing.TB, name string) string {
+	t.Helper()
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
-	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
+	require.NoError(t, err, "DATABASE_URL must be a URL")
 	databaseURL.Path = "/" + name
-	return databaseURL.String(), nil
+	return databaseURL.String()
 }
 
-func connectToServer(ctx context.Context) (*pgx.Conn, error) {
-	databaseURL, err := formatDatabaseURL("postgres")
-	if err != nil {
-		return nil, err
-	}
-	connection, err := pgx.Connect(ctx, databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("tests need PostgreSQL; start it or set DATABASE_URL: %w", err)
-	}
-	return connection, nil
+// connectToServer connects to the maintenance database until the test ends.
+func connectToServer(t testing.TB) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), formatDatabaseURL(t, "postgres"))
+	require.NoError(t, err, "tests need PostgreSQL: start it or set DATABASE_URL")
+	t.Cleanup(func() { _ = connection.Close(context.WithoutCancel(t.Context())) })
+	return connection
 }
 
-func execOnServer(statement string) error {
-	ctx := context.Background()
-	connection, err := connectToServer(ctx)
-	if err != nil {
-		return err
-	}
-	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement)
-	return err
+// execStatement also works in a cleanup function, where the test's context is already cancelled.
+func execStatement(t testing.TB, connection *pgx.Conn, statement string, arguments ...any) {
+	t.Helper()
+	_, err := connection.Exec(context.WithoutCancel(t.Context()), statement, arguments...)
+	require.NoError(t, err)
 }
