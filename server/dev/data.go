@@ -5,16 +5,12 @@ import (
 	"fmt"
 	"log/slog"
 
-	"wardwell/server/dev/oidcprovider"
-	"wardwell/server/dev/seed"
 	"wardwell/server/internal/app"
 	"wardwell/server/internal/postgres"
 )
 
 // prepareData migrates the database, seeds it once, and binds its accounts to the current issuer.
-func prepareData(
-	ctx context.Context, config app.Config, provider *oidcprovider.Provider, accounts []oidcprovider.Account,
-) error {
+func prepareData(ctx context.Context, config app.Config, insertData func() error) error {
 	if err := postgres.Migrate(ctx, config.DatabaseURL); err != nil {
 		return fmt.Errorf("migrate (the flag -reset recreates the database): %w", err)
 	}
@@ -24,13 +20,7 @@ func prepareData(
 	}
 	defer store.Close()
 
-	err = seedOnce(ctx, store, seed.Config{
-		DatabaseURL:    config.DatabaseURL,
-		MediaDirectory: config.MediaDirectory,
-		Provider:       provider,
-		Accounts:       accounts,
-	})
-	if err != nil {
+	if err := seedOnce(ctx, store, insertData); err != nil {
 		return fmt.Errorf("seed database: %w", err)
 	}
 	// The issuer holds the computer's network address, which changes between runs.
@@ -43,8 +33,9 @@ func prepareData(
 	return nil
 }
 
-// seedOnce discards the rows of an interrupted run and starts again.
-func seedOnce(ctx context.Context, store *postgres.Store, config seed.Config) error {
+// seedOnce calls insertData unless an earlier call has completed. It first discards the rows of an
+// interrupted call.
+func seedOnce(ctx context.Context, store *postgres.Store, insertData func() error) error {
 	var isSeeded bool
 	if err := store.Pool().QueryRow(ctx, `SELECT EXISTS (TABLE dev_seed)`).Scan(&isSeeded); err != nil || isSeeded {
 		return err
@@ -53,7 +44,7 @@ func seedOnce(ctx context.Context, store *postgres.Store, config seed.Config) er
 	if _, err := store.Pool().Exec(ctx, `TRUNCATE hospitals CASCADE`); err != nil {
 		return err
 	}
-	if err := seed.CreateSampleHospital(ctx, config); err != nil {
+	if err := insertData(); err != nil {
 		return err
 	}
 	_, err := store.Pool().Exec(ctx, `INSERT INTO dev_seed (completed_at) VALUES ($1)`, store.Now())

@@ -13,7 +13,10 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout        = 5 * time.Second
+	createMarkerStatement = `CREATE TABLE IF NOT EXISTS dev_seed (completed_at timestamptz)`
+)
 
 // createDatabase creates the database if it is missing, or recreates it if shouldReset is set. The
 // table dev_seed marks it as the dev server's own.
@@ -59,7 +62,7 @@ func markDatabase(ctx context.Context, config *pgx.ConnConfig) error {
 		return fmt.Errorf("database %q has tables that the dev server did not create: "+
 			"set DATABASE_URL to a new or empty database", config.Database)
 	}
-	if _, err := connection.Exec(ctx, `CREATE TABLE IF NOT EXISTS dev_seed (completed_at timestamptz)`); err != nil {
+	if _, err := connection.Exec(ctx, createMarkerStatement); err != nil {
 		return fmt.Errorf("create table dev_seed in DATABASE_URL: %w", err)
 	}
 	return nil

@@ -11,6 +11,7 @@ import (
 	"os"
 
 	"wardwell/server/dev/oidcprovider"
+	"wardwell/server/dev/seed"
 	"wardwell/server/internal/api"
 	"wardwell/server/internal/app"
 )
@@ -22,6 +23,7 @@ func main() {
 func runDevServer(ctx context.Context, arguments []string, environment map[string]string) error {
 	flags := flag.NewFlagSet("dev", flag.ContinueOnError)
 	shouldReset := flags.Bool("reset", false, "drop and recreate the database first")
+	isEmpty := flags.Bool("empty", false, "leave a new database without the sample hospital")
 	accountsPath := flags.String("accounts", "../dev/accounts.json", "path of the test logins")
 	if err := flags.Parse(arguments); err != nil {
 		return err
@@ -54,7 +56,15 @@ func runDevServer(ctx context.Context, arguments []string, environment map[strin
 	if err := createDatabase(ctx, config.DatabaseURL, *shouldReset); err != nil {
 		return err
 	}
-	if err := prepareData(ctx, config, provider, accounts); err != nil {
+	insertData := func() error {
+		if *isEmpty {
+			return nil
+		}
+		return seed.CreateSampleHospital(ctx, seed.Config{
+			DatabaseURL: config.DatabaseURL, MediaDirectory: config.MediaDirectory, Provider: provider, Accounts: accounts,
+		})
+	}
+	if err := prepareData(ctx, config, insertData); err != nil {
 		return err
 	}
 

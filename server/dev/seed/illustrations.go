@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	illustrationWidth   = 1200
-	illustrationHeight  = 900
+	illustrationWidth   = 800
+	illustrationHeight  = 600
 	illustrationQuality = 90
 )
 

@@ -13,7 +13,7 @@ import (
 const (
 	day              = 24 * time.Hour
 	historyDayCount  = 30
-	minReportsPerDay = 5
+	minReportsPerDay = 8
 	maxReportsPerDay = 13
 	guestCount       = 40
 )
@@ -83,7 +83,7 @@ func listScenarios(random *rand.Rand) []scenario {
 	scenarios := slices.Clone(currentScenarios)
 	for dayIndex := range historyDayCount {
 		for range minReportsPerDay + random.IntN(maxReportsPerDay-minReportsPerDay+1) {
-			age := time.Duration(dayIndex)*day + pickDuration(random, 4*time.Hour, 28*time.Hour)
+			age := time.Duration(dayIndex)*day + pickDuration(random, 14*time.Hour, 38*time.Hour)
 			scenarios = append(scenarios, generateFinishedScenario(random, age))
 		}
 	}
