@@ -35,6 +35,7 @@ func (s *server) streamEvents(w http.ResponseWriter, r *http.Request, caller dom
 	defer s.Events.Hub.Unsubscribe(subscription)
 
 	w.Header().Set("Content-Type", "text/event-stream")
+	w.Header().Set("Cache-Control", "no-store, no-transform")
 	// Stops nginx from buffering the response.
 	w.Header().Set("X-Accel-Buffering", "no")
 	writeEventStream(r.Context(), w, subscription.Events())
