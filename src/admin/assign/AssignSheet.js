@@ -23,13 +23,11 @@ export default function AssignSheet({ issue: openedIssue, visible, onClose, onSa
   const [searchText, setSearchText] = useState('');
   const assignment = useAssignment({ openedIssue, visible, onClose, onSaved });
   const { issue, changedIssue } = assignment;
-  const selection = useCandidateSelection(issue, visible);
+  const selection = useCandidateSelection({ issue, searchText, isEnabled: visible });
 
   const issueNumber = formatIssueNumber(issue.issueNumber);
   const isSearchable = !changedIssue && (!selection.isLoaded || selection.candidates.length > 0);
-  const matchingCandidates = selection.candidates.filter(({ displayName, department }) =>
-    matchesSearch(searchText, displayName, department),
-  );
+  const { matchingCandidates } = selection;
 
   function openStaffSetup() {
     onClose();

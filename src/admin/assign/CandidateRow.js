@@ -43,5 +43,5 @@ export default function CandidateRow({ candidate, isSuggested, ...radioRowProps 
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingVertical: 3 },
+  chip: { marginVertical: 1, paddingVertical: 2 },
 });

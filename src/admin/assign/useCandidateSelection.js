@@ -1,27 +1,31 @@
 import { useState } from 'react';
 
 import { useAssignCandidates } from '../../hooks/useAssignCandidates';
-import { canBeSuggested, sortByRanking } from './candidateRanking';
+import { matchesSearch } from '../../utils/text';
+import { canBeSuggested, createRanking, sortByRanking } from './candidateRanking';
 
 /**
  * Lists the people who can take `issue`, and tracks which one is selected. The order and the
  * suggestion are fixed by the first completed fetch, so a live refresh updates the rows but never
  * moves one or changes the selection.
  */
-export function useCandidateSelection(issue, isEnabled) {
+export function useCandidateSelection({ issue, searchText, isEnabled }) {
   const query = useAssignCandidates(isEnabled ? issue.category : undefined);
   const [ranking, setRanking] = useState(null);
   const [chosenCandidate, setChosenCandidate] = useState(null);
   const eligibleCandidates = query.items.filter(({ id }) => id !== issue.assigneeId);
 
   if (!ranking && query.data && !query.isFetching) {
-    setRanking(eligibleCandidates);
+    setRanking(createRanking(eligibleCandidates));
   }
 
   const candidates = ranking ? sortByRanking(eligibleCandidates, ranking) : [];
+  const matchingCandidates = candidates.filter(({ displayName, department }) =>
+    matchesSearch(searchText, displayName, department),
+  );
   const suggestion = ranking?.find(canBeSuggested);
   const selection = chosenCandidate ?? suggestion;
-  const selectedCandidate = candidates.find(({ id }) => id === selection?.id);
+  const isSelected = ({ id }) => id === selection?.id;
 
   function resetSelection() {
     setRanking(null);
@@ -32,9 +36,11 @@ export function useCandidateSelection(issue, isEnabled) {
     query,
     isLoaded: Boolean(ranking && query.data),
     candidates,
-    selectedCandidate,
+    matchingCandidates,
+    /** Undefined while the search hides that person, so that nobody unseen is confirmed. */
+    selectedCandidate: matchingCandidates.find(isSelected),
     /** The selected person, once a refresh has removed them from the list. */
-    removedCandidate: selectedCandidate ? undefined : selection,
+    removedCandidate: candidates.some(isSelected) ? undefined : selection,
     isSuggested: (candidate) => candidate.id === suggestion?.id && canBeSuggested(candidate),
     selectCandidate: setChosenCandidate,
     resetSelection,

@@ -9,7 +9,7 @@ import FormTextField from '../../components/form/FormTextField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { useActionBlock } from '../../hooks/useActionBlock';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatIssueNumber, formatIssueTitle } from '../../utils/labels';
 import { appendPhrase } from '../../utils/text';
@@ -20,7 +20,7 @@ import ReasonPhrases from './ReasonPhrases';
 /** Asks for the note that `action`, either `reject` or `send_back`, requires. */
 export default function ReasonSheet({ issue, action, visible, onClose, onSaved }) {
   const { t } = useTranslation();
-  const confirmAction = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const actionBlock = useActionBlock(issue.id);
   const { submitTransition, isSaving, error } = useSheetTransition({ visible, onClose, onSaved });
   const issueNumber = formatIssueNumber(issue.issueNumber);
@@ -38,16 +38,6 @@ export default function ReasonSheet({ issue, action, visible, onClose, onSaved }
   });
   const hasText = useSelector(form.store, (state) => state.values.note.trim() !== '');
   useDiscardGuard(visible && hasText);
-
-  function confirmDiscard() {
-    return confirmAction({
-      destructive: true,
-      title: t('common:discardChanges.title'),
-      message: t('common:discardChanges.message'),
-      confirmLabel: t('common:discard'),
-      cancelLabel: t('common:discardChanges.keepEditing'),
-    });
-  }
 
   // The sheet stays open during the request, because a failure must keep the text.
   async function requestClose() {

@@ -26,7 +26,9 @@ function DailyBars({ days, plotWidth, axisWidth }) {
       data={bars}
       barWidth={barWidth}
       barBorderRadius={barWidth / 3}
-      initialSpacing={dayGap / 2}
+      // Widening the axis by half a gap centres each pair of bars above its date.
+      yAxisLabelWidth={axisWidth + dayGap / 2}
+      initialSpacing={0}
     />
   );
 }

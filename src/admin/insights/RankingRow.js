@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { joinDetails } from '../../utils/labels';
 
+const LABEL_WIDTH = 114;
+const DIGIT_WIDTH = 10;
+
 export default function RankingRow({ label, detail, count, maxCount, color, onPress }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // Equal label and count widths keep all the tracks of a card at one scale.
+  const digitCount = Math.max(t('admin:number', { value: maxCount }).length, 3);
 
   return (
     <Touchable
@@ -16,7 +22,7 @@ export default function RankingRow({ label, detail, count, maxCount, color, onPr
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.labels}>
+      <View style={[styles.labels, { width: LABEL_WIDTH * fontScale }]}>
         <Text variant="bodySmall" color={colors.text}>
           {label}
         </Text>
@@ -30,7 +36,7 @@ export default function RankingRow({ label, detail, count, maxCount, color, onPr
       <Text
         variant="labelStrong"
         align="right"
-        style={maxCount > 999 ? styles.wideCount : styles.count}
+        style={{ minWidth: digitCount * DIGIT_WIDTH * fontScale }}
       >
         {t('admin:number', { value: count })}
       </Text>
@@ -47,10 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.xs,
   },
-  labels: { width: '44%' },
+  labels: { flexShrink: 1 },
   track: { flex: 1, height: 10, borderRadius: radii.pill, backgroundColor: colors.fill },
   bar: { height: '100%', borderRadius: radii.pill },
-  // Equal count widths keep the tracks of a card at one scale.
-  count: { minWidth: 28 },
-  wideCount: { minWidth: 52 },
 });

@@ -1,8 +1,8 @@
 import { colors, statusAppearance, typography } from '../../constants/theme';
 
 export const PLOT_HEIGHT = 94;
-/** The chart library draws its plot this far below the top of its container. */
-export const PLOT_TOP_OFFSET = 10;
+/** Room above the plot for the highest axis label. */
+export const PLOT_TOP_OFFSET = 12;
 
 export const SERIES = [
   { name: 'reported', countName: 'reportedCount', color: colors.primary },
@@ -29,7 +29,7 @@ export function createChartProps({ values, plotWidth, axisWidth }) {
     xAxisColor: colors.border,
     xAxisLabelsHeight: 0,
     yAxisThickness: 0,
-    yAxisExtraHeight: 0,
+    yAxisExtraHeight: PLOT_TOP_OFFSET,
     yAxisLabelWidth: axisWidth,
     yAxisTextStyle: { ...typography.meta, fontSize: 11 },
   };
