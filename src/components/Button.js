@@ -79,6 +79,7 @@ export default function Button({
           <View
             style={[
               styles.surface,
+              !appearance.fill && styles.textSurface,
               compact && styles.compactSurface,
               appearance.style,
               { backgroundColor: pressed ? appearance.pressedFill : appearance.fill },
@@ -99,7 +100,7 @@ export default function Button({
         )}
       </Pressable>
       {Boolean(disabledReason) && (
-        <Text variant="meta" align="center" style={!compact && styles.reason}>
+        <Text variant="meta" align="center" style={appearance.fill && !compact && styles.reason}>
           {disabledReason}
         </Text>
       )}
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  textSurface: { minHeight: sizes.touchTarget },
   compactTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   compactSurface: { minHeight: 40, gap: 6, borderRadius: radii.tile },
   label: { flexShrink: 1, textAlign: 'center' },

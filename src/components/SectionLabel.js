@@ -1,19 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, tones } from '../constants/theme';
 import Text from './Text';
 
 export default function SectionLabel({ label, count, style }) {
-  const { i18n } = useTranslation();
-
   return (
     <View style={[styles.row, style]}>
-      <Text
-        variant="sectionLabel"
-        role="heading"
-        style={[styles.label, i18n.language === 'hi' && styles.joinedLetters]}
-      >
+      <Text variant="sectionLabel" role="heading" style={styles.label}>
         {label}
       </Text>
       {count !== undefined && (
@@ -30,8 +23,6 @@ export default function SectionLabel({ label, count, style }) {
 const styles = StyleSheet.create({
   row: { minHeight: 20, flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: { flexShrink: 1 },
-  // Letter spacing breaks the line that joins Devanagari letters.
-  joinedLetters: { letterSpacing: 0 },
   count: {
     paddingHorizontal: 8,
     paddingVertical: 1,

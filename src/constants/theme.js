@@ -115,6 +115,24 @@ export const typography = {
   caption: createTextStyle(fonts.semiBold, 12, 16, { color: colors.meta }),
 };
 
+const fontWeights = {
+  [fonts.regular]: '400',
+  [fonts.semiBold]: '600',
+  [fonts.bold]: '700',
+  [fonts.extraBold]: '800',
+};
+
+/**
+ * Inter has no Devanagari, and fallback glyphs ignore a family's weight, so Hindi uses the system
+ * font. Its vowel signs need taller lines, and letter spacing would separate its joined letters.
+ */
+export const devanagariTypography = Object.fromEntries(
+  Object.entries(typography).map(([variant, { fontFamily, letterSpacing, ...style }]) => [
+    variant,
+    { ...style, fontWeight: fontWeights[fontFamily], lineHeight: Math.round(style.fontSize * 1.5) },
+  ]),
+);
+
 export const radii = {
   chip: 8,
   tile: 12,

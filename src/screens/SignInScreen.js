@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../components/Button';
@@ -17,6 +17,8 @@ import { languageNames } from '../locales';
 import ReportingSteps from './signIn/ReportingSteps';
 import SignInHero from './signIn/SignInHero';
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 /** The appearance of the notice for each sign-in state that has one. */
 const stateNotices = {
   cancelled: { variant: 'info' },
@@ -28,6 +30,7 @@ const stateNotices = {
 export default function SignInScreen() {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const { signIn, signInState } = useSignIn();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const isWaiting = signInState === 'waiting';
@@ -37,8 +40,8 @@ export default function SignInScreen() {
     <Screen edgeToEdge>
       <LightStatusBar />
       <ScrollView bounces={false} tabIndex={0}>
-        <SignInHero />
-        <ReportingSteps />
+        <SignInHero compact={isWindowShort} />
+        <ReportingSteps compact={isWindowShort} />
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
         {signInState in stateNotices && (

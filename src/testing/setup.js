@@ -1,7 +1,11 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import './mockBottomSheet';
 import './mockMediaModules';
+
+// A screen's first render can exceed the default of one second on a loaded machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmContext } from '../../hooks/useConfirm';
 import ConfirmDialog from './ConfirmDialog';
 
-/** Shows one dialog at a time. A second request replaces the first, whose caller never resumes. */
+/** Shows one dialog at a time. A second request replaces the first, which resolves to false. */
 export default function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
 
@@ -12,6 +12,9 @@ export default function ConfirmProvider({ children }) {
     (dialogProps) => new Promise((resolve) => setRequest({ dialogProps, resolve })),
     [],
   );
+
+  // Resolving has no effect on a request that was answered.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function handleAnswer(isConfirmed) {
     setRequest(null);

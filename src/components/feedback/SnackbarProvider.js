@@ -15,8 +15,8 @@ const variants = {
   info: { icon: 'information-circle', color: colors.primaryBorder, durationMs: 6000 },
 };
 
-// Clears the tab bar and the action bar.
-const BOTTOM_MARGIN = 88;
+// Clears the tab bar, an action bar with its hint, and the sign-in button.
+const BOTTOM_MARGIN = 122;
 
 export default function SnackbarProvider({ children }) {
   const { haptics } = useServices();

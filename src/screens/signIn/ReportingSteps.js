@@ -8,17 +8,19 @@ import { colors, spacing } from '../../constants/theme';
 const stepIcons = { scan: 'qr-code', describe: 'camera', follow: 'checkmark-done' };
 const tileTone = { fill: colors.primaryTintStrong, text: colors.primary };
 
-export default function ReportingSteps() {
+export default function ReportingSteps({ compact }) {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.steps}>
+    <View style={[styles.steps, compact && styles.compactSteps]}>
       {Object.entries(stepIcons).map(([step, icon]) => (
         <View key={step} accessible style={styles.step}>
           <IconTile icon={icon} tone={tileTone} />
           <View style={styles.labels}>
             <Text variant="cardTitle">{t(`account:signIn.steps.${step}.title`)}</Text>
-            <Text>{t(`account:signIn.steps.${step}.message`)}</Text>
+            <Text variant={compact ? 'bodySmall' : 'body'}>
+              {t(`account:signIn.steps.${step}.message`)}
+            </Text>
           </View>
         </View>
       ))}
@@ -32,6 +34,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 28,
     paddingTop: spacing.xl,
     paddingBottom: spacing.card,
+  },
+  compactSteps: {
+    gap: spacing.card,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gutter,
   },
   step: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   labels: { flex: 1 },

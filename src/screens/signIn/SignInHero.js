@@ -7,13 +7,10 @@ import Logo from '../../components/Logo';
 import Text from '../../components/Text';
 import { colors, gradients, radii, spacing } from '../../constants/theme';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
-export default function SignInHero() {
+export default function SignInHero({ compact }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const isShort = windowHeight < SHORT_WINDOW_HEIGHT;
 
   return (
     <LinearGradient
@@ -24,13 +21,13 @@ export default function SignInHero() {
       style={[
         styles.hero,
         { paddingTop: insets.top + spacing.gutter },
-        isShort ? styles.shortHero : { minHeight: windowHeight * 0.44 },
+        compact ? styles.compactHero : { minHeight: windowHeight * 0.44 },
       ]}
     >
       <View style={styles.brand}>
-        <Logo inverted size={isShort ? 44 : 56} />
+        <Logo inverted size={compact ? 44 : 56} />
         <Text
-          variant={isShort ? 'headline' : 'tabTitle'}
+          variant={compact ? 'headline' : 'tabTitle'}
           color={colors.white}
           maxFontSizeMultiplier={1.3}
         >
@@ -39,14 +36,14 @@ export default function SignInHero() {
       </View>
       <View style={styles.pitch}>
         <Text
-          variant={isShort ? 'tabTitle' : 'display'}
+          variant={compact ? 'tabTitle' : 'display'}
           role="heading"
           color={colors.white}
           maxFontSizeMultiplier={1.4}
         >
           {t('account:signIn.headline')}
         </Text>
-        <Text variant={isShort ? 'body' : 'lead'} color={colors.white}>
+        <Text variant={compact ? 'body' : 'lead'} color={colors.white}>
           {t('account:signIn.tagline')}
         </Text>
       </View>
@@ -63,7 +60,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,
   },
-  shortHero: { gap: spacing.card, paddingBottom: spacing.lg },
+  compactHero: { gap: spacing.card, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   pitch: { gap: 6 },
 });
