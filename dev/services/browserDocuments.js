@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { captureRef } from 'react-native-view-shot';
 
-import { buildAuthorizationHeaders } from '../../src/services/authorizationHeaders';
+import { buildAuthHeaders } from '../../src/api/client';
 import { devControls } from './devControls';
 import { fetchBlob } from './fetchBlob';
 
@@ -28,7 +28,7 @@ export function createBrowserDocuments({ tokenStore }) {
       saveBlob(new Blob([text], { type: mimeType }), fileName);
     },
     async shareDownload({ url, fileName }) {
-      const headers = buildAuthorizationHeaders(await tokenStore.readToken());
+      const headers = buildAuthHeaders(await tokenStore.readToken());
       saveBlob(await fetchBlob(url, headers), fileName);
     },
     async shareViewImage({ viewRef, fileName }) {

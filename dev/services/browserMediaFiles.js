@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import { buildAuthorizationHeaders } from '../../src/services/authorizationHeaders';
+import { buildAuthHeaders } from '../../src/api/client';
 import { FileMissingError } from '../../src/services/FileMissingError';
 import { blobStore } from './blobStore';
 import { fetchBlob } from './fetchBlob';
@@ -33,7 +33,7 @@ async function uploadFile({ url, token, accountId, fileName, fields, onProgress,
   const form = { ...fields, file };
   const response = await axios.postForm(url, form, {
     adapter: 'xhr',
-    headers: buildAuthorizationHeaders(token),
+    headers: buildAuthHeaders(token),
     responseType: 'text',
     validateStatus: null,
     signal,

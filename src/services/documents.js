@@ -4,7 +4,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import { buildAuthorizationHeaders } from './authorizationHeaders';
+import { buildAuthHeaders } from '../api/client';
 import { deleteIfExists, prepareShareFile } from './temporaryFiles';
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -59,7 +59,7 @@ async function sharePdf({ html, fileName, width = A4_POINTS.width, height = A4_P
 export function createDocuments({ tokenStore }) {
   /** Rejects on a network error and on a status other than 2xx. */
   async function shareDownload({ url, fileName, mimeType }) {
-    const headers = buildAuthorizationHeaders(await tokenStore.readToken());
+    const headers = buildAuthHeaders(await tokenStore.readToken());
     const file = await File.downloadFileAsync(url, prepareShareFile(fileName), { headers });
     await shareAsync(file.uri, { mimeType });
   }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
-import { buildAuthorizationHeaders } from './authorizationHeaders';
+import { buildAuthHeaders } from '../api/client';
 import { FileMissingError } from './FileMissingError';
 import { clearImageCache } from './imageCache';
 import { deleteIfExists, deleteTemporaryFiles } from './temporaryFiles';
@@ -56,7 +56,7 @@ async function uploadFile({
     fieldName: 'file',
     mimeType,
     parameters: fields,
-    headers: buildAuthorizationHeaders(token),
+    headers: buildAuthHeaders(token),
     // An iOS background session hides connection failures and retries by itself.
     sessionType: 'foreground',
     signal,

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-import { buildAuthorizationHeaders } from './authorizationHeaders';
+import { buildAuthHeaders } from '../api/client';
 import { clearImageCache } from './imageCache';
 
 const IMAGE_SIZES = ['thumbnail', 'full'];
@@ -13,7 +13,7 @@ function buildCacheKey(mediaId, size) {
 export function createMediaSources({ apiUrl, tokenStore }) {
   async function buildSource(path) {
     const token = await tokenStore.readToken();
-    return { uri: `${apiUrl}${path}`, headers: buildAuthorizationHeaders(token) };
+    return { uri: `${apiUrl}${path}`, headers: buildAuthHeaders(token) };
   }
 
   async function getImageSource({ mediaId, size }) {
