@@ -42,8 +42,8 @@ func serveExport(server *apitest.Server, beforeWrite func()) {
 func insertSimultaneousIssues(server *apitest.Server, issueCount int) {
 	server.ExecSQL(`
 		INSERT INTO issues (id, hospital_id, issue_number, area_id, reporter_id, category, status, created_at, description)
-		SELECT gen_random_uuid(), $1, issue_number, $2, $3, 'noise', 'cancelled', $4, 'Loud alarm'
-		FROM generate_series(1, $5::integer) AS issue_number`,
+		SELECT gen_random_uuid(), $1, allocate_issue_number($1), $2, $3, 'noise', 'cancelled', $4, 'Loud alarm'
+		FROM generate_series(1, $5::integer)`,
 		server.Hospital.ID, server.Area.ID, server.Reporter.ID, server.Clock.Now(), issueCount)
 }
 
