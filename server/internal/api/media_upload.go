@@ -59,7 +59,9 @@ func (s *server) uploadMedia(w http.ResponseWriter, r *http.Request, caller doma
 	})
 }
 
-func (s *server) readUploadForm(ctx context.Context, parts *multipart.Reader, role domain.Role, form *uploadForm) error {
+func (s *server) readUploadForm(
+	ctx context.Context, parts *multipart.Reader, role domain.Role, form *uploadForm,
+) error {
 	for {
 		part, err := parts.NextPart()
 		if err == io.EOF { //nolint:errorlint // A wrapped io.EOF means that the closing boundary is missing.

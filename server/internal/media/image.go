@@ -4,9 +4,9 @@ import (
 	"bytes"
 	"fmt"
 	"image"
-	"image/jpeg"
 
 	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/jpeg"
 
 	"wardwell/server/internal/domain"
 )

@@ -37,7 +37,8 @@ func (f fixture) sendPaddedVideo(byteCount int) *apitest.Response {
 	form := apitest.EncodeForm(f.t, apitest.ListUploadParts(uuid.New(), uuid.New(), content)...)
 	prefix, suffix, _ := bytes.Cut(form, placeholder)
 	padding := io.LimitReader(rand.NewChaCha8([32]byte{}), int64(boxBytes-boxHeaderBytes))
-	return f.client.Send(f.client.NewUploadRequest(io.MultiReader(bytes.NewReader(prefix), padding, bytes.NewReader(suffix))))
+	body := io.MultiReader(bytes.NewReader(prefix), padding, bytes.NewReader(suffix))
+	return f.client.Send(f.client.NewUploadRequest(body))
 }
 
 func TestFileLimitsEqualTheContract(t *testing.T) {
@@ -119,7 +120,8 @@ func TestOnlyTheAccountsOwnUnattachedFilesCount(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	issueID := uuid.New()
-	f.CreateIssue(domain.Report{ID: issueID, MediaIDs: []uuid.UUID{f.CreateUpload(f.Reporter, issueID, domain.MediaImage)}})
+	photoID := f.CreateUpload(f.Reporter, issueID, domain.MediaImage)
+	f.CreateIssue(domain.Report{ID: issueID, MediaIDs: []uuid.UUID{photoID}})
 	f.CreateUpload(f.Staff, issueID, domain.MediaVideo)
 	f.ExecSQL(`UPDATE media SET bytes = $1`, 500<<20)
 
