@@ -74,7 +74,7 @@ linters:
     presets: [common-false-positives, std-error-handling]
 
 formatters:
-  enable: [gofumpt, goimports]
+  enable: [gofmt, goimports]
   settings:
     goimports:
       local-prefixes: [wardwell/server]

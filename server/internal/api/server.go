@@ -34,7 +34,8 @@ type Dependencies struct {
 type server struct {
 	Dependencies
 
-	rateLimiter rateLimiter
+	rateLimiter     rateLimiter
+	statisticsCache statisticsCache
 }
 
 // A handler writes its response, or returns an error for writeError.

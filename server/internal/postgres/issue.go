@@ -64,11 +64,6 @@ func getIssue(ctx context.Context, db querier, id uuid.UUID) (domain.Issue, erro
 	return issues[0], nil
 }
 
-func lockIssue(ctx context.Context, tx *transaction, id uuid.UUID) (domain.Issue, error) {
-	detail, err := lockIssueDetail(ctx, tx, id)
-	return detail.Issue, err
-}
-
 // lockIssueDetail locks the issue until tx ends. The lock is a statement of its own, so that the
 // reads see everything that the previous holder committed.
 func lockIssueDetail(ctx context.Context, tx *transaction, id uuid.UUID) (domain.IssueDetail, error) {

@@ -3,6 +3,7 @@ package postgres
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -30,16 +31,52 @@ func (s *Store) ListIssues(
 
 	var issues []domain.Issue
 	var err error
-	if filter.Search == "" {
-		query := formatPageQuery("issues", conditions.String(), newestFirstOrder, page.Limit+1)
+	switch rowCount := page.Limit + 1; {
+	case filter.Search != "":
+		issues, err = s.searchIssues(ctx, viewer.HospitalID, conditions, filter.Search, rowCount)
+	case needsRangeMerge(viewer, filter):
+		query := formatRangeMergeQuery(conditions, filter, rowCount)
 		issues, err = queryRows(ctx, s.pool, listIssueTargets, query, conditions.arguments...)
-	} else {
-		issues, err = s.searchIssues(ctx, viewer.HospitalID, conditions, filter.Search, page.Limit+1)
+	default:
+		query := formatPageQuery("issues", conditions.String(), newestFirstOrder, rowCount)
+		issues, err = queryRows(ctx, s.pool, listIssueTargets, query, conditions.arguments...)
 	}
 	if err != nil {
 		return domain.IssuePage{}, fmt.Errorf("select issues: %w", err)
 	}
 	return newIssuePage(issues, page.Limit), nil
+}
+
+// needsRangeMerge reports whether only status and category narrow a hospital's whole history.
+// Scanning it by date would take longer the rarer the matches are.
+func needsRangeMerge(viewer domain.Account, filter domain.IssueFilter) bool {
+	isOverdueOnly := filter.Overdue != nil && *filter.Overdue
+	if viewer.Role != domain.RoleAdmin || filter.AreaID != nil || filter.AssigneeID != nil || isOverdueOnly {
+		return false
+	}
+	return filter.Category != "" || slices.ContainsFunc(filter.Statuses, domain.Status.IsFinal)
+}
+
+// formatRangeMergeQuery selects from the newest rowCount issues of each pair of status and category.
+// Each pair is one ordered range of issues_status_category_idx.
+func formatRangeMergeQuery(conditions *issueConditions, filter domain.IssueFilter, rowCount int) string {
+	statuses, categories := domain.Statuses, domain.Categories
+	if len(filter.Statuses) > 0 {
+		statuses = filter.Statuses
+	}
+	if filter.Category != "" {
+		categories = []domain.Category{filter.Category}
+	}
+	ranges := fmt.Sprintf(`(
+		SELECT newest.*
+		FROM unnest(ARRAY[%s]) AS range_status, unnest(ARRAY[%s]) AS range_category, LATERAL (
+			SELECT * FROM issues
+			WHERE status = range_status AND category = range_category AND %s
+			ORDER BY %s LIMIT %d
+		) AS newest
+	)`, formatLiterals(statuses, domain.Statuses), formatLiterals(categories, domain.Categories),
+		conditions, newestFirstOrder, rowCount)
+	return formatPageQuery(ranges, "true", newestFirstOrder, rowCount)
 }
 
 // formatPageQuery selects the first rowCount rows of source, a table expression with the columns of

@@ -82,9 +82,11 @@ func formatSearchCondition(conditions *issueConditions, search string, words []s
 	wordClauses := make([]string, len(words))
 	for index, word := range words {
 		// A word holds no ASCII punctuation, so it cannot end the quotation.
-		prefixQuery := conditions.bindArgument("'" + word.text + "':*")
-		wordClauses[index] = fmt.Sprintf("(issues.search_words @@ %s::text::tsquery OR issues.area_id = ANY (%s))",
-			prefixQuery, conditions.bindArgument(word.areaIDs))
+		clause := "issues.search_words @@ " + conditions.bindArgument("'"+word.text+"':*") + "::text::tsquery"
+		if len(word.areaIDs) > 0 {
+			clause += " OR issues.area_id = ANY (" + conditions.bindArgument(word.areaIDs) + ")"
+		}
+		wordClauses[index] = "(" + clause + ")"
 	}
 	return fmt.Sprintf("(%s OR %s)", numberClause, strings.Join(wordClauses, " AND "))
 }
