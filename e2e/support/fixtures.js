@@ -51,6 +51,8 @@ export const test = baseTest.extend({
         args: [
           '--disable-gpu',
           '--disable-quic',
+          // Each window otherwise spends about 2 s of CPU time rendering its address bar's popups.
+          '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
           '--use-fake-device-for-media-stream',
           `--use-file-for-fake-video-capture=${cameraFramePath}`,
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
