@@ -1,3 +1,6 @@
+// The pop-up loads the whole app bundle before it passes the redirect on and closes.
+const REDIRECT_TIMEOUT_MS = 60_000;
+
 /** Taps "Sign in" and returns the stand-in provider's page. */
 export async function openProviderPage(page) {
   const providerPage = page.waitForEvent('popup');
@@ -8,7 +11,10 @@ export async function openProviderPage(page) {
 export async function signInWithEmail(page, email) {
   const providerPage = await openProviderPage(page);
   await providerPage.getByLabel('Another e-mail address').fill(email);
-  await providerPage.getByRole('button', { name: 'Continue' }).click();
+  await Promise.all([
+    providerPage.waitForEvent('close', { timeout: REDIRECT_TIMEOUT_MS }),
+    providerPage.getByRole('button', { name: 'Continue' }).click(),
+  ]);
 }
 
 export function openProfile(page) {

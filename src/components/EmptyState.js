@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -14,13 +15,14 @@ export default function EmptyState({
   announce = false,
   children,
 }) {
+  const hasSmallIcon = useIsWindowShort() || compact;
   useAnnouncement(announce && title);
 
   return (
     <View style={[styles.state, !compact && styles.fullHeight]}>
-      <View style={[styles.outerCircle, compact && styles.compactOuterCircle]}>
-        <View style={[styles.innerCircle, compact && styles.compactInnerCircle]}>
-          <Icon name={icon} size={compact ? 30 : 50} color={colors.primary} />
+      <View style={[styles.outerCircle, hasSmallIcon && styles.smallOuterCircle]}>
+        <View style={[styles.innerCircle, hasSmallIcon && styles.smallInnerCircle]}>
+          <Icon name={icon} size={hasSmallIcon ? 30 : 50} color={colors.primary} />
         </View>
       </View>
       <Text variant={compact ? 'cardTitle' : 'screenTitle'} role="heading" align="center">
@@ -47,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryTint,
   },
-  compactOuterCircle: { marginBottom: spacing.xs, padding: spacing.md },
+  smallOuterCircle: { marginBottom: spacing.xs, padding: spacing.md },
   innerCircle: {
     width: 104,
     height: 104,
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.primaryTintStrong,
   },
-  compactInnerCircle: { width: 64, height: 64 },
+  smallInnerCircle: { width: 64, height: 64 },
   actions: { gap: 10, marginTop: spacing.card },
 });

@@ -9,6 +9,8 @@ import { useSnackbar } from '../hooks/useSnackbar';
 import NavigationRoot from './NavigationRoot';
 import RoleStack from './RoleStack';
 
+const OVERDUE_FILTERS = { overdue: true };
+
 // Pushing, unlike navigating, leaves a half-filled form or another issue intact underneath.
 function pushRoute(navigation, name, params) {
   const currentRoute = navigation.getCurrentRoute();
@@ -37,17 +39,19 @@ export default function SignedInNavigator({ role, linkedQrToken, onLinkHandled }
     onLinkHandled();
   }, [isReady, linkedQrToken, navigation, onLinkHandled, role, showSnackbar, t]);
 
+  // A notification without `issueId` is a summary of overdue issues.
   const openNotification = useCallback(
     ({ issueId }) => {
       if (issueId) {
         pushRoute(navigation, 'IssueDetail', { issueId });
+      } else if (role === 'admin') {
+        const title = t('admin:filters.name.overdue');
+        pushRoute(navigation, 'FilteredIssues', { title, requestFilters: OVERDUE_FILTERS });
       } else {
-        // An overdue summary names no issue, so it opens the list that flags them all.
-        const screen = role === 'admin' ? 'AllIssues' : 'Tasks';
-        navigation.dispatch(StackActions.popTo('Tabs', { screen }));
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tasks' }));
       }
     },
-    [navigation, role],
+    [navigation, role, t],
   );
 
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../components/Button';
@@ -12,12 +12,11 @@ import Screen from '../components/Screen';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useSignIn } from '../hooks/useSignIn';
 import { languageNames } from '../locales';
 import ReportingSteps from './signIn/ReportingSteps';
 import SignInHero from './signIn/SignInHero';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** The appearance of the notice for each sign-in state that has one. */
 const stateNotices = {
@@ -30,7 +29,7 @@ const stateNotices = {
 export default function SignInScreen() {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const { signIn, signInState } = useSignIn();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const isWaiting = signInState === 'waiting';

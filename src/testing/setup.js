@@ -30,3 +30,8 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+
+// This hook only times the first draw, and sets state on a frame outside the test's act() calls.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
