@@ -3,7 +3,7 @@ import { AxiosError, create } from 'axios';
 import { ApiError, isSessionError } from './ApiError';
 import { getAccountDefaultResponse as errorSchema } from './generated/schemas';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,

@@ -19,10 +19,16 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Marks the matching queries stale and refetches those on screen. Never rejects. */
-export async function refreshQueries(filters) {
+async function refreshQuery(query) {
+  const filters = { predicate: (candidate) => candidate === query };
   // A request in flight may have read the old state, and cancelling it could drop a next page.
-  const options = { cancelRefetch: false };
-  await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, options);
-  await queryClient.invalidateQueries(filters, options);
+  if (query.state.fetchStatus === 'fetching') {
+    await queryClient.refetchQueries(filters, { cancelRefetch: false });
+  }
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Marks the matching queries stale and refetches those on screen. Never rejects. */
+export function refreshQueries(filters) {
+  return Promise.all(queryClient.getQueryCache().findAll(filters).map(refreshQuery));
 }
