@@ -35,10 +35,9 @@ func createDatabase(ctx context.Context, databaseURL string, shouldReset bool) e
 		err = recreateDatabase(ctx, config)
 	}
 	if connectErr, ok := errors.AsType[*pgconn.ConnectError](err); ok {
-		// The cause has a line for each address that was tried.
-		causes := strings.Join(strings.Fields(connectErr.Unwrap().Error()), " ")
+		attemptErrors := strings.Split(connectErr.Unwrap().Error(), "\n")
 		return fmt.Errorf("cannot connect to PostgreSQL: start it, or set DATABASE_URL to "+
-			"postgres://USER:PASSWORD@HOST:5432/wardwell_dev (%s)", causes)
+			"postgres://USER:PASSWORD@HOST:5432/wardwell_dev (%s)", attemptErrors[len(attemptErrors)-1])
 	}
 	return err
 }

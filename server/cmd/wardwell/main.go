@@ -20,7 +20,7 @@ Commands:
   create-hospital  Create a hospital and its first admin: --name --time-zone --admin-email
   serve            Run the API and the background jobs.
 
-Settings are read from environment variables. migrate and create-hospital need only DATABASE_URL.`
+Settings are read from environment variables; migrate and create-hospital need only DATABASE_URL`
 
 func main() {
 	os.Exit(app.RunProcess(runCommand))

@@ -80,7 +80,7 @@ func TestUpdateAccountNamesAnInvalidFieldAndWritesNothing(t *testing.T) {
 		response := client.Patch("/me", map[string]any{field: value, "notificationsEnabled": false})
 
 		refusal := apitest.RequireError(t, response, http.StatusUnprocessableEntity, domain.CodeValidationFailed)
-		assert.Contains(t, refusal.Fields, field)
+		assert.Contains(t, *refusal.Fields, field)
 	}
 	assert.True(t, readOwnAccount(t, client).NotificationsEnabled)
 }

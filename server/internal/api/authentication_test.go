@@ -41,7 +41,11 @@ func TestSessionLasts30DaysForUsersAnd7ForOthers(t *testing.T) {
 	t.Parallel()
 	const day = 24 * time.Hour
 	server := apitest.NewServer(t)
-	lifetimes := map[*domain.Account]time.Duration{&server.Reporter: 30 * day, &server.Staff: 7 * day, &server.Admin: 7 * day}
+	lifetimes := map[*domain.Account]time.Duration{
+		&server.Reporter: 30 * day,
+		&server.Staff:    7 * day,
+		&server.Admin:    7 * day,
+	}
 
 	for account, lifetime := range lifetimes {
 		client := server.SignIn(*account)

@@ -96,7 +96,7 @@ func TestAuthorizeRefusesAnInvalidParameterWithoutARedirect(t *testing.T) {
 			response := flow.browser.Get("/auth/authorize?" + query.Encode())
 
 			refusal := apitest.RequireError(t, response, http.StatusUnprocessableEntity, domain.CodeValidationFailed)
-			assert.Contains(t, refusal.Fields, name)
+			assert.Contains(t, *refusal.Fields, name)
 		}
 	}
 	assert.Zero(t, flow.CountRows("sign_in_requests"))
@@ -105,8 +105,9 @@ func TestAuthorizeRefusesAnInvalidParameterWithoutARedirect(t *testing.T) {
 func TestAuthorizeReturnsToTheAppIfDiscoveryFails(t *testing.T) {
 	t.Parallel()
 	serverWithoutProvider := apitest.NewServer(t)
+	query := providertest.BuildAuthorizationQuery()
 
-	response := serverWithoutProvider.NewClient("").Get("/auth/authorize?" + providertest.BuildAuthorizationQuery().Encode())
+	response := serverWithoutProvider.NewClient("").Get("/auth/authorize?" + query.Encode())
 
 	assert.Equal(t, url.Values{"error": {"server_error"}}, readAppRedirect(t, response))
 }

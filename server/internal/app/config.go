@@ -79,7 +79,8 @@ func (config Config) BuildURL(path string) string {
 
 func (config DatabaseConfig) validateSettings() error {
 	_, err := pgxpool.ParseConfig(config.DatabaseURL)
-	return checkSetting(err == nil, "DATABASE_URL must be a PostgreSQL URL, such as postgres://user:password@host/wardwell")
+	return checkSetting(err == nil,
+		"DATABASE_URL must be a PostgreSQL URL, such as postgres://user:password@host/wardwell")
 }
 
 func (config Config) validateSettings() error {

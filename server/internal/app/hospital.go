@@ -47,7 +47,8 @@ func validateHospital(hospital domain.Hospital, admin domain.Account) error {
 		reasons["--name"] = fmt.Sprintf("must have 1 to %d characters", maxHospitalNameLength)
 	}
 	// LoadLocation also accepts "" and "Local", which are not IANA names.
-	if _, err := time.LoadLocation(hospital.TimeZone); err != nil || hospital.TimeZone == "" || hospital.TimeZone == "Local" {
+	_, err := time.LoadLocation(hospital.TimeZone)
+	if err != nil || hospital.TimeZone == "" || hospital.TimeZone == "Local" {
 		reasons["--time-zone"] = "must be an IANA name, such as Europe/London"
 	}
 	flagsByField := map[string]string{"email": "--admin-email", "displayName": "--admin-name"}

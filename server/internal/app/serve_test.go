@@ -106,13 +106,13 @@ func TestShutdownEndsStreamsButFinishesRequests(t *testing.T) {
 	bodyReader, bodyWriter := io.Pipe()
 	request := server.buildRequest(t, http.MethodPatch, "/me", token, bodyReader)
 	request.Header.Set("Expect", "100-continue") // The first write then waits for the handler.
-	go func() {
+	go func(events io.Reader) {
 		defer bodyWriter.Close()
 		_, _ = io.WriteString(bodyWriter, `{"locale":`)
 		go func() { _ = server.stopServing() }()
-		_, _ = io.Copy(io.Discard, stream.Body) // Returns once the shutdown has begun.
+		_, _ = io.Copy(io.Discard, events) // Returns once the shutdown has begun.
 		_, _ = io.WriteString(bodyWriter, `"es"}`)
-	}()
+	}(stream.Body)
 	response, err := (&http.Transport{ExpectContinueTimeout: time.Minute}).RoundTrip(request)
 
 	require.NoError(t, err)

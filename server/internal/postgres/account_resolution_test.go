@@ -4,6 +4,7 @@ import (
 	"strconv"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -27,7 +28,8 @@ func resolveAccount(t *testing.T, f *postgrestest.Fixture, identity domain.Ident
 // createUnclaimedRecord creates a staff record with the e-mail address of kimIdentity.
 func createUnclaimedRecord(t *testing.T, f *postgrestest.Fixture, hospitalID uuid.UUID) domain.Account {
 	t.Helper()
-	record := domain.NewStaffRecord(hospitalID, domain.StaffPatch{Email: &kimIdentity.Email, DisplayName: new("Daniel Kim")})
+	fields := domain.StaffPatch{Email: &kimIdentity.Email, DisplayName: new("Daniel Kim")}
+	record := domain.NewStaffRecord(hospitalID, fields)
 	require.NoError(t, f.Store.CreateStaffMember(t.Context(), record))
 	return record
 }
@@ -171,6 +173,17 @@ func TestRecordDoesNotApplyToStaffOfAnotherHospital(t *testing.T) {
 	record := createUnclaimedRecord(t, f, f.Hospital.ID)
 	resolveAccount(t, f, kimIdentity)
 	createUnclaimedRecord(t, f, f.CreateHospital("UTC").Hospital.ID)
+
+	assert.Equal(t, record.ID, resolveAccount(t, f, kimIdentity).ID)
+}
+
+func TestRecordOfTheLinkedHospitalIsPreferredToAnOlderOne(t *testing.T) {
+	t.Parallel()
+	f := postgrestest.NewFixture(t)
+	f.ExecSQL(`UPDATE accounts SET hospital_id = $2 WHERE id = $1`, resolveAccount(t, f, kimIdentity).ID, f.Hospital.ID)
+	createUnclaimedRecord(t, f, f.CreateHospital("UTC").Hospital.ID)
+	f.Clock.Advance(time.Hour)
+	record := createUnclaimedRecord(t, f, f.Hospital.ID)
 
 	assert.Equal(t, record.ID, resolveAccount(t, f, kimIdentity).ID)
 }

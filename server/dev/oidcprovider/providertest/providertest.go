@@ -69,7 +69,8 @@ func SubmitSignInForm(t *testing.T, authorizationURL, email string) url.Values {
 // SignIn runs the whole flow against the server at serverURL and returns the session token.
 func SignIn(t *testing.T, serverURL, email string) string {
 	t.Helper()
-	providerURL, _ := sendRequest(t, http.MethodGet, serverURL+"/auth/authorize?"+BuildAuthorizationQuery().Encode(), "", "")
+	authorizationQuery := BuildAuthorizationQuery()
+	providerURL, _ := sendRequest(t, http.MethodGet, serverURL+"/auth/authorize?"+authorizationQuery.Encode(), "", "")
 	callbackQuery := SubmitSignInForm(t, providerURL.String(), email)
 	appURL, _ := sendRequest(t, http.MethodGet, serverURL+"/auth/callback?"+callbackQuery.Encode(), "", "")
 	require.Empty(t, appURL.Query().Get("error"))
