@@ -1,10 +1,33 @@
-import Screen from '../components/Screen';
-import TabHeader from '../components/TabHeader';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export default function ScanScreen() {
+import Screen from '../components/Screen';
+import { useCameraPermission } from '../hooks/useCameraPermission';
+import CameraUnavailable from './scan/CameraUnavailable';
+import CodeScanner from './scan/CodeScanner';
+
+export default function ScanScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { status, requestPermission, openSettings } = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const openAreaPicker = () => navigation.navigate('AreaPicker');
+
+  if (status === 'loading') {
+    return <Screen />;
+  }
+  if (status === 'granted' && !hasCameraFailed) {
+    return (
+      <CodeScanner onChooseArea={openAreaPicker} onCameraError={() => setHasCameraFailed(true)} />
+    );
+  }
+
+  const reason = status === 'granted' ? 'failed' : status;
+  const actionsByReason = {
+    undetermined: { actionLabel: t('user:camera.turnOn'), onAction: requestPermission },
+    denied: { actionLabel: t('common:openSettings'), onAction: openSettings },
+    failed: { actionLabel: t('common:retry'), onAction: () => setHasCameraFailed(false) },
+  };
   return (
-    <Screen>
-      <TabHeader title="Scan" />
-    </Screen>
+    <CameraUnavailable reason={reason} onChooseArea={openAreaPicker} {...actionsByReason[reason]} />
   );
 }

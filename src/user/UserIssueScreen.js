@@ -1,10 +1,18 @@
-import Screen from '../components/Screen';
-import TabHeader from '../components/TabHeader';
+import IssueDetail from '../components/issue/IssueDetail';
+import { useIssue } from '../hooks/useIssue';
+import CancelActionBar from './progress/CancelActionBar';
+import ProgressCard from './progress/ProgressCard';
 
-export default function UserIssueScreen() {
+export default function UserIssueScreen({ route }) {
+  const query = useIssue(route.params.issueId);
+
   return (
-    <Screen>
-      <TabHeader title="UserIssue" />
-    </Screen>
+    <IssueDetail
+      query={query}
+      renderBanner={(issue) => <ProgressCard issue={issue} />}
+      renderActions={(issue) =>
+        issue.allowedActions.includes('cancel') && <CancelActionBar issue={issue} />
+      }
+    />
   );
 }

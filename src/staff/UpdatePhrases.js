@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import PhrasePills from '../components/PhrasePills';
+
+/** `category` is undefined until the task has loaded. */
+function listPhraseKeys(action, category) {
+  if (action === 'note') {
+    return ['staff:phrases.note'];
+  }
+  const generalKey = 'staff:phrases.done.general';
+  return category ? [generalKey, `staff:phrases.done.${category}`] : [generalKey];
+}
+
+export default function UpdatePhrases({ action, category, onSelect }) {
+  const { t } = useTranslation();
+  const phrases = listPhraseKeys(action, category).flatMap((key) =>
+    Object.values(t(key, { returnObjects: true })),
+  );
+
+  return <PhrasePills wrap phrases={phrases} onSelect={onSelect} />;
+}

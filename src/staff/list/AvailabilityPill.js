@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import AvailabilitySwitch from '../../components/AvailabilitySwitch';
+import Card from '../../components/Card';
+import Text from '../../components/Text';
+import { radii } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+
+export default function AvailabilityPill() {
+  const { t } = useTranslation();
+  const { available } = useAccount();
+
+  return (
+    <Card style={styles.pill}>
+      <Text variant="label" maxFontSizeMultiplier={1.4} aria-hidden>
+        {available ? t('staff:list.available') : t('staff:list.unavailable')}
+      </Text>
+      <AvailabilitySwitch label={t('account:available')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+    paddingRight: 9,
+    paddingVertical: 0,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,116 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { CameraView } from 'expo-camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import OfflineBanner from '../../components/OfflineBanner';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useIsInBackground } from '../../hooks/useIsInBackground';
+import UnfinishedReportNotice from '../UnfinishedReportNotice';
+import ScanResultCard from './ScanResultCard';
+import { useCodeScanner } from './useCodeScanner';
+import Viewfinder from './Viewfinder';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+
+export default function CodeScanner({ onChooseArea, onCameraError }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  const { result, isChecking, handleBarcode, resetScanner, dismissResult } = useCodeScanner();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const isCameraActive = isFocused && !isInBackground;
+
+  // The torch must not come back on by itself in a dark ward.
+  if (isTorchOn && !isCameraActive) {
+    setIsTorchOn(false);
+  }
+
+  function reopenNewIssue() {
+    dismissResult();
+    navigation.navigate('NewIssue', result.location);
+  }
+
+  return (
+    <Screen dark edgeToEdge style={styles.screen}>
+      {isCameraActive && (
+        <CameraView
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          enableTorch={isTorchOn}
+          onBarcodeScanned={handleBarcode}
+          onMountError={onCameraError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.overlay}>
+        <View style={[styles.panel, styles.topPanel, { paddingTop: insets.top + spacing.md }]}>
+          <Text variant="tabTitle" role="heading" color={colors.white} align="center">
+            {t('user:scan.title')}
+          </Text>
+          <Text variant="bodyLarge" color={colors.darkBody} align="center">
+            {t('user:scan.hint')}
+          </Text>
+          <OfflineBanner message={t('user:scan.offline')} style={styles.offlineBanner} />
+        </View>
+        <Viewfinder isChecking={isChecking} />
+        <View style={[styles.panel, styles.bottomPanel]}>
+          {result ? (
+            <ScanResultCard
+              result={result}
+              onScanAgain={resetScanner}
+              onReport={reopenNewIssue}
+              onDismiss={dismissResult}
+            />
+          ) : (
+            <IconButton
+              icon="flashlight"
+              size={sizes.button}
+              variant={isTorchOn ? 'outlined' : 'translucent'}
+              label={isTorchOn ? t('media:capture.torchOff') : t('media:capture.torchOn')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+              style={styles.torch}
+            />
+          )}
+          <View style={styles.actions}>
+            <UnfinishedReportNotice />
+            <Button
+              variant="translucent"
+              icon="list"
+              label={t('user:scan.chooseArea')}
+              onPress={onChooseArea}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom panel takes over this padding, so that the scrim reaches behind the tab bar.
+  screen: { paddingBottom: 0 },
+  overlay: { flexGrow: 1 },
+  panel: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.translucentDark,
+  },
+  topPanel: { justifyContent: 'center', gap: spacing.xs },
+  bottomPanel: {
+    justifyContent: 'space-around',
+    gap: spacing.md,
+    paddingBottom: radii.sheet + spacing.md,
+  },
+  offlineBanner: { marginTop: spacing.sm },
+  torch: { alignSelf: 'center' },
+  actions: { gap: spacing.md },
+});

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import Spinner from '../../components/Spinner';
+import Text from '../../components/Text';
+import { colors, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+
+const SIZE = 262;
+const SHORT_WINDOW_SIZE = 180;
+
+// The paths are in a 100 × 100 view box.
+const SQUARE_PATH = 'M0 0H100V100H0Z';
+const OPENING_PATH = 'M14 1H86Q99 1 99 14V86Q99 99 86 99H14Q1 99 1 86V14Q1 1 14 1Z';
+const CORNERS_PATH =
+  'M1 23V14Q1 1 14 1H23 M77 1H86Q99 1 99 14V23 M99 77V86Q99 99 86 99H77 M23 99H14Q1 99 1 86V77';
+
+/** A full-width band of the scrim with a clear opening, which is dimmed while `isChecking`. */
+export default function Viewfinder({ isChecking }) {
+  const { t } = useTranslation();
+  const size = useIsWindowShort() ? SHORT_WINDOW_SIZE : SIZE;
+  useAnnouncement(isChecking && t('user:scan.checking'));
+
+  return (
+    <View style={styles.band}>
+      <View style={styles.side} />
+      <View>
+        <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+          <Path
+            d={isChecking ? SQUARE_PATH : SQUARE_PATH + OPENING_PATH}
+            fill={colors.translucentDark}
+            fillRule="evenodd"
+          />
+          <Path
+            d={CORNERS_PATH}
+            fill="none"
+            stroke={colors.white}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </Svg>
+        {isChecking && (
+          <View style={styles.progress}>
+            <Spinner size="large" color={colors.white} aria-hidden />
+            <Text variant="cardTitle" color={colors.white} align="center">
+              {t('user:scan.checking')}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.side} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { flexDirection: 'row' },
+  side: { flex: 1, backgroundColor: colors.translucentDark },
+  progress: {
+    position: 'absolute',
+    inset: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+});
