@@ -13,7 +13,7 @@ import (
 	"wardwell/server/internal/postgres"
 )
 
-const usage = `Usage: wardwell COMMAND
+const usage = `usage: wardwell COMMAND
 
 Commands:
   migrate          Apply the database migrations.
