@@ -10,6 +10,8 @@ import { TestHospital } from './TestHospital';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
 const PHONE_OPTIONS = {
   baseURL: APP_URL,
   viewport: PHONE_VIEWPORT,
@@ -91,6 +93,8 @@ export const test = baseTest.extend({
       // Metro would otherwise reload the page when a file is saved during a test.
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
+      const cdpSession = await context.newCDPSession(page);
+      await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
       await page.goto(url);
       return page;
     });
