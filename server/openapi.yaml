@@ -25,7 +25,10 @@ paths:
           required: true
           schema: { type: string, enum: [S256] }
       responses:
-        '302': { description: Redirect to the provider. }
+        '302':
+          description: >
+            Redirect to the provider, or to `redirect_uri` with `error=server_error` if the
+            provider's discovery fails.
         default: { $ref: '#/components/responses/Failure' }
   /auth/callback:
     get:
