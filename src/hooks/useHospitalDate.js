@@ -3,13 +3,19 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { getTickTime, subscribeToTicks } from '../stores/clockStore';
 import { useAccount } from './useAccount';
 
+const DATE_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' };
+
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...DATE_FIELDS, timeZone });
+  } catch {
+    // An old phone lacks recently named zones. Its own zone is normally the hospital's.
+    return new Intl.DateTimeFormat('en-US', DATE_FIELDS);
+  }
+}
+
 function createDateReader(timeZone) {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  });
+  const formatter = createFormatter(timeZone);
 
   return function readDate() {
     const [month, day, year] = formatter.format(getTickTime()).split('/');

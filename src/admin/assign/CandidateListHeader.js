@@ -13,7 +13,7 @@ export default function CandidateListHeader({ issue, candidateCount }) {
       {Boolean(issue.assignedAt) && (
         <>
           <SectionLabel label={t('admin:assign.currentAssignee')} />
-          <AssigneeRow issue={issue} style={styles.assignee} />
+          <AssigneeRow issue={issue} numberOfLines={2} style={styles.assignee} />
         </>
       )}
       {candidateCount > 0 && (

@@ -21,7 +21,8 @@ export default function AdminActionBar({ issue, onAssign, onRequestReason, onSav
     return null;
   }
   const isAllowed = (action) => issue.allowedActions.includes(action);
-  const isAssigned = Boolean(issue.assignedAt);
+  const isNew = issue.status === 'new';
+  const needsAssignee = isNew || issue.needsReassignment;
   const disabled = Boolean(actionBlock) || transition.isPending;
   const resolveHint = isAllowed('resolve') ? undefined : t('admin:detail.resolveHint');
 
@@ -47,26 +48,26 @@ export default function AdminActionBar({ issue, onAssign, onRequestReason, onSav
           onPress={() => onRequestReason(action)}
         />
       ))}
-      {isAllowed('assign') && isAssigned && (
+      {isAllowed('assign') && !needsAssignee && (
         <Button
-          variant={issue.needsReassignment ? 'primary' : 'outlined'}
+          variant="outlined"
           label={t('admin:reassign')}
           disabled={disabled}
           onPress={onAssign}
         />
       )}
       <Button
-        icon={isAssigned ? 'checkmark-circle' : undefined}
+        icon={needsAssignee ? undefined : 'checkmark-circle'}
         label={t('issue:action.resolve')}
         accessibilityHint={resolveHint}
         loading={transition.isPending}
         disabled={disabled || !isAllowed('resolve')}
         onPress={resolveIssue}
-        style={isAssigned && styles.mainAction}
+        style={!needsAssignee && styles.mainAction}
       />
-      {isAllowed('assign') && !isAssigned && (
+      {isAllowed('assign') && needsAssignee && (
         <Button
-          label={t('issue:action.assign')}
+          label={isNew ? t('issue:action.assign') : t('admin:reassign')}
           disabled={disabled}
           onPress={onAssign}
           style={styles.mainAction}

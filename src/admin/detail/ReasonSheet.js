@@ -79,6 +79,7 @@ export default function ReasonSheet({ issue, action, visible, onClose, onSaved }
         label={t(`admin:reason.${action}.label`)}
         hint={t(`admin:reason.${action}.hint`)}
         placeholder={t('admin:reason.placeholder')}
+        editable={!isSaving}
         maxCount={LIMITS.noteMaxLength}
         accessory={
           <ReasonPhrases

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import {
   buildChangedIssue,
@@ -15,8 +15,11 @@ const newIssue = buildIssueDetail({ allowedActions: ['assign', 'reject'] });
 const onClose = jest.fn();
 
 async function renderSheet({ issue = newIssue, note = '' } = {}) {
-  renderAdminScreen(<ReasonSheet visible issue={issue} action="reject" onClose={onClose} />);
+  const result = renderAdminScreen(
+    <ReasonSheet visible issue={issue} action="reject" onClose={onClose} />,
+  );
   fireEvent.changeText(await screen.findByLabelText('Reason'), note);
+  return result;
 }
 
 test('a common reason is appended to the typed text and sent', async () => {
@@ -65,6 +68,18 @@ test.each([
   await pressButton(answer);
 
   expect(onClose).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('the text survives a visit to another screen', async () => {
+  const { navigation } = await renderSheet({ note: 'Reported twice.' });
+
+  act(() => navigation.navigate('Insights'));
+  await waitForElementToBeRemoved(() =>
+    screen.getByLabelText('Reason', { includeHiddenElements: true }),
+  );
+  act(() => navigation.goBack());
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Reported twice.');
 });
 
 test('without text, Cancel closes at once', async () => {

@@ -20,12 +20,7 @@ function describeStatus(t, issue) {
       return { variant: 'success', icon, message: t('admin:detail.resolved', { duration }) };
     }
     case 'rejected':
-      return {
-        variant: 'neutral',
-        icon,
-        title: t('admin:detail.rejected'),
-        message: issue.rejectReason,
-      };
+      return { variant: 'neutral', icon, message: t('admin:detail.rejected') };
     case 'cancelled':
       return { variant: 'neutral', icon, message: t('admin:detail.cancelled') };
     default:

@@ -11,10 +11,10 @@ import { useAccount } from '../../hooks/useAccount';
 import { useInbox } from '../../hooks/useInbox';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIssueCounts } from '../../hooks/useIssueCounts';
+import { useOpenIssue } from '../../hooks/useOpenIssue';
 import { joinDetails } from '../../utils/labels';
 import { createSectionRow } from '../../utils/listRows';
 import AssignSheet from '../assign/AssignSheet';
-import { useOpenIssue } from '../shared/useOpenIssue';
 import { useSheetState } from '../shared/useSheetState';
 
 /** `totalCount` includes the issues of pages that have not loaded. */

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
 
+import { colors } from '../../constants/theme';
 import { createChartProps, SERIES } from './chartConfig';
 
 const MAX_BAR_WIDTH = 13;
@@ -14,7 +15,7 @@ function DailyBars({ days, plotWidth, axisWidth }) {
   const bars = days.flatMap((day) =>
     SERIES.map(({ countName, color }, index) => ({
       value: day[countName],
-      frontColor: color,
+      frontColor: day[countName] > 0 ? color : colors.border,
       spacing: index === 0 ? barGap : dayGap,
     })),
   );
@@ -24,6 +25,7 @@ function DailyBars({ days, plotWidth, axisWidth }) {
       {...createChartProps({ values: bars.map(({ value }) => value), plotWidth, axisWidth })}
       disablePress
       data={bars}
+      minHeight={2}
       barWidth={barWidth}
       barBorderRadius={barWidth / 3}
       // Widening the axis by half a gap centres each pair of bars above its date.

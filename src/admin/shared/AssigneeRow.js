@@ -19,7 +19,7 @@ function describeProgress(t, issue, now) {
   return t('admin:assignee.assignedAge', { age: formatAge(issue.assignedAt, now) });
 }
 
-export default function AssigneeRow({ issue, style }) {
+export default function AssigneeRow({ issue, numberOfLines, style }) {
   const { t } = useTranslation();
   const now = useServerTime();
 
@@ -27,8 +27,10 @@ export default function AssigneeRow({ issue, style }) {
     <View accessible style={[styles.row, style]}>
       <Avatar name={issue.assigneeName} />
       <View style={styles.labels}>
-        <Text variant="cardTitle">{issue.assigneeName || t('admin:assignee.deleted')}</Text>
-        <Text variant="meta">
+        <Text variant="cardTitle" numberOfLines={numberOfLines}>
+          {issue.assigneeName || t('admin:assignee.deleted')}
+        </Text>
+        <Text variant="meta" numberOfLines={numberOfLines}>
           {joinDetails(issue.assigneeDepartment, describeProgress(t, issue, now))}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import IssueCard from '../../components/issue/IssueCard';
 import QueryList from '../../components/QueryList';
 import { useIssueList } from '../../hooks/useIssueList';
-import { useOpenIssue } from '../shared/useOpenIssue';
+import { useOpenIssue } from '../../hooks/useOpenIssue';
 
 export default function IssueList({ requestFilters, ...queryListProps }) {
   const query = useIssueList(requestFilters);
