@@ -1,10 +1,1 @@
-import Screen from '../../components/Screen';
-import TabHeader from '../../components/TabHeader';
-
-export default function AreaFormScreen() {
-  return (
-    <Screen>
-      <TabHeader title="AreaForm" />
-    </Screen>
-  );
-}
+export { default } from './areas/AreaFormScreen';

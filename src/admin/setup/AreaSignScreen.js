@@ -1,10 +1,1 @@
-import Screen from '../../components/Screen';
-import TabHeader from '../../components/TabHeader';
-
-export default function AreaSignScreen() {
-  return (
-    <Screen>
-      <TabHeader title="AreaSign" />
-    </Screen>
-  );
-}
+export { default } from './signs/AreaSignScreen';

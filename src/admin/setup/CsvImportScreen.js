@@ -1,10 +1,1 @@
-import Screen from '../../components/Screen';
-import TabHeader from '../../components/TabHeader';
-
-export default function CsvImportScreen() {
-  return (
-    <Screen>
-      <TabHeader title="CsvImport" />
-    </Screen>
-  );
-}
+export { default } from './import/CsvImportScreen';

@@ -1,10 +1,1 @@
-import Screen from '../../components/Screen';
-import TabHeader from '../../components/TabHeader';
-
-export default function PrintSignsScreen() {
-  return (
-    <Screen>
-      <TabHeader title="PrintSigns" />
-    </Screen>
-  );
-}
+export { default } from './signs/PrintSignsScreen';
