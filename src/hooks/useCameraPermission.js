@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
+import { useCallback } from 'react';
 
 import { useForegroundListener } from './useForegroundListener';
 import { useServices } from './useServices';
@@ -9,16 +11,25 @@ import { useServices } from './useServices';
  */
 export function useCameraPermission() {
   const { systemSettings } = useServices();
-  const [permission, requestSystemPermission, refreshPermission] = useCameraPermissions();
+  const [permission, requestSystemPermission, refreshPermission] = useCameraPermissions({
+    get: false,
+  });
+  const status = permission?.status ?? 'loading';
+
+  // The permission can change in the phone's settings and on another screen.
   useForegroundListener(refreshPermission);
+  useFocusEffect(
+    useCallback(() => {
+      refreshPermission();
+    }, [refreshPermission]),
+  );
 
   async function requestPermission() {
-    const { status } = await requestSystemPermission();
-    return status === 'granted';
+    return status === 'granted' || (await requestSystemPermission()).status === 'granted';
   }
 
   return {
-    status: permission?.status ?? 'loading',
+    status,
     requestPermission,
     openSettings: () => systemSettings.openAppSettings(),
   };

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Switch, Text } from 'react-native';
+import { Text } from 'react-native';
 
+import Switch from '../components/Switch';
 import { returnToForeground } from '../testing/appState';
 import { flushEffects } from '../testing/asyncEvents';
 import { createFakeServices } from '../testing/createFakeServices';
@@ -44,7 +45,7 @@ test('refusing the prompt keeps e-mail enabled', async () => {
   const pushGateway = await renderToggle('undetermined');
   pushGateway.register.mockResolvedValue(null);
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent.press(screen.getByRole('switch'));
 
   await waitForPatch({ notificationsEnabled: true });
 });
@@ -52,7 +53,7 @@ test('refusing the prompt keeps e-mail enabled', async () => {
 test('switching off disables notifications on the server', async () => {
   await renderToggle('granted');
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  fireEvent.press(screen.getByRole('switch'));
 
   await waitForPatch({ notificationsEnabled: false });
 });

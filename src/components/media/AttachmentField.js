@@ -65,7 +65,7 @@ export default function AttachmentField({
         label={t(allowsVideo ? 'media:photosOrVideo' : 'media:photos')}
         detail={t(allowsVideo ? 'media:photoOrVideoLimit' : 'media:photoCounter', counts)}
       />
-      {picker.refusal && <RefusalNotice refusal={picker.refusal} />}
+      {picker.refusal && !disabled && <RefusalNotice refusal={picker.refusal} />}
       <View style={styles.tiles}>
         {attachments.map(renderAttachment)}
         {picker.isPreparing && <Spinner aria-label={t('media:preparing')} style={styles.tile} />}

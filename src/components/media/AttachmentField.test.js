@@ -126,6 +126,7 @@ describe.each([
   }
 
   beforeEach(async () => {
+    mockCameraPermission('undetermined');
     ({ services } = await renderField());
     setPermissionDenied(true);
     await pressButton(label);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../api/contract';
 import { useServices } from '../../hooks/useServices';
+import Button from '../Button';
 import Notice from '../Notice';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -19,12 +20,17 @@ export default function RefusalNotice({ refusal }) {
   const { systemSettings } = useServices();
 
   return (
-    <Notice
-      announce
-      variant="warning"
-      message={t(`media:refusal.${refusal}`, LIMIT_VALUES)}
-      actionLabel={PERMISSION_REFUSALS.includes(refusal) ? t('common:openSettings') : undefined}
-      onAction={() => systemSettings.openAppSettings()}
-    />
+    <>
+      <Notice announce variant="warning" message={t(`media:refusal.${refusal}`, LIMIT_VALUES)} />
+      {PERMISSION_REFUSALS.includes(refusal) && (
+        <Button
+          compact
+          variant="outlined"
+          icon="settings-outline"
+          label={t('common:openSettings')}
+          onPress={() => systemSettings.openAppSettings()}
+        />
+      )}
+    </>
   );
 }

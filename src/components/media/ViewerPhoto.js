@@ -10,10 +10,11 @@ import MediaMessage from './MediaMessage';
 import ZoomableView from './ZoomableView';
 import { fitInside } from './zoomGeometry';
 
-/** A photo at full resolution. `frame` is the size of its page. */
+/** A photo at full resolution, with its cached thumbnail while it loads. */
 export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
   const { t } = useTranslation();
   const { source, hasFailed, markFailed, retryLoad } = useMediaSource(media, 'full');
+  const { source: thumbnailSource } = useMediaSource(media, 'thumbnail');
   const [aspectRatio, setAspectRatio] = useState(null);
 
   if (hasFailed) {
@@ -32,7 +33,17 @@ export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
       isZoomed={isZoomed}
       onZoomChange={onZoomChange}
     >
-      {!aspectRatio && <Spinner color={colors.white} style={StyleSheet.absoluteFill} />}
+      {!aspectRatio && (
+        <>
+          <Image
+            accessibilityLabel=""
+            source={thumbnailSource}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+          <Spinner color={colors.white} style={styles.spinner} />
+        </>
+      )}
       <Image
         testID="viewer-image"
         accessible
@@ -48,3 +59,7 @@ export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
     </ZoomableView>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+});
