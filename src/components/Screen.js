@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii } from '../constants/theme';
+import { colors, radii, spacing } from '../constants/theme';
 import LightStatusBar from './LightStatusBar';
 
 /** The frame of a route. `dark` also makes the status bar's content light. */
@@ -17,7 +17,7 @@ export default function Screen({ dark = false, edgeToEdge = false, style, childr
         styles.screen,
         dark && styles.dark,
         isTab && styles.tab,
-        !edgeToEdge && { paddingTop: insets.top },
+        !edgeToEdge && { paddingTop: Math.max(insets.top, spacing.card) },
         style,
       ]}
     >

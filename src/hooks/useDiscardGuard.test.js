@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import Button from '../components/Button';
 import { renderScreen, TEST_ROUTE_NAME } from '../testing/renderScreen';
@@ -21,22 +21,21 @@ function TestForm({ navigation, hasChanges, onDiscard }) {
 }
 
 function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
-test('leaves an unchanged form without asking', () => {
+test('leaves an unchanged form without asking', async () => {
   const { navigation } = renderScreen(<TestForm hasChanges={false} />);
-  pressButton('Leave');
+  await pressButton('Leave');
   expect(navigation.getCurrentRoute().name).toBe('Tabs');
 });
 
 test('stays on a changed form after "Keep editing"', async () => {
   const { navigation } = renderScreen(<TestForm hasChanges />);
 
-  pressButton('Leave');
-  pressButton('Keep editing');
+  await pressButton('Leave');
+  await pressButton('Keep editing');
 
-  await screen.findByRole('button', { name: 'Leave' });
   expect(navigation.getCurrentRoute().name).toBe(TEST_ROUTE_NAME);
 });
 
@@ -44,15 +43,15 @@ test('discards and leaves a changed form after "Discard"', async () => {
   const onDiscard = jest.fn();
   const { navigation } = renderScreen(<TestForm hasChanges onDiscard={onDiscard} />);
 
-  pressButton('Leave');
-  pressButton('Discard');
+  await pressButton('Leave');
+  await pressButton('Discard');
 
-  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
   expect(onDiscard).toHaveBeenCalled();
 });
 
 test('leaves a saved form without asking', async () => {
   const { navigation } = renderScreen(<TestForm hasChanges />);
-  pressButton('Save');
-  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
+  await pressButton('Save');
+  expect(navigation.getCurrentRoute().name).toBe('Tabs');
 });

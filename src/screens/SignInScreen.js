@@ -33,6 +33,8 @@ export default function SignInScreen() {
   const { signIn, signInState } = useSignIn();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const isWaiting = signInState === 'waiting';
+  const hasNotice = signInState in stateNotices;
+  const hasRoomForSteps = !(isWindowShort && hasNotice);
   const languageName = languageNames[i18n.language];
 
   return (
@@ -40,10 +42,10 @@ export default function SignInScreen() {
       <LightStatusBar />
       <ScrollView bounces={false} tabIndex={0}>
         <SignInHero compact={isWindowShort} />
-        <ReportingSteps compact={isWindowShort} />
+        {hasRoomForSteps && <ReportingSteps compact={isWindowShort} />}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-        {signInState in stateNotices && (
+        {hasNotice && (
           <Notice
             announce
             {...stateNotices[signInState]}

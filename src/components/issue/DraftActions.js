@@ -55,7 +55,6 @@ export default function DraftActions({ draft, onEdit }) {
         <Button
           compact
           variant="tonal"
-          icon="refresh"
           label={t('common:retry')}
           onPress={() => runAction(retryDraft)}
         />

@@ -17,7 +17,7 @@ export default function DraftEntry({ draft, onEdit }) {
       detail={<EntryTimestamp createdAt={draft.createdAt} />}
       note={draft.values.note}
     >
-      <MediaGallery media={draft.values.attachments} uploadProgress={draft.uploadProgress} />
+      <MediaGallery media={draft.values.attachments} />
       <DraftStatus draft={draft} onEdit={onEdit} />
     </TimelineEntry>
   );
