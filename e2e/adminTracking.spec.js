@@ -4,6 +4,7 @@ import {
   getIssueCards,
   openAllIssues,
   openIssue,
+  scrollUntilInViewport,
   SECONDS_PER_DAY,
   selectCalendarDay,
   selectFilter,
@@ -92,10 +93,7 @@ test('filters and scroll position survive a visit to an issue', async ({ hospita
   await selectFilter(page, 'Category', 'Noise');
   const oldestCard = getIssueCards(page, `#${issues[0].issueNumber} ·`);
   await getIssueCards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(oldestCard).toBeInViewport({ ratio: 1, timeout: 500 });
-  }).toPass();
+  await scrollUntilInViewport(page, oldestCard);
 
   await openIssue(page, issues[0]);
   await getButton(page, 'Back').click();

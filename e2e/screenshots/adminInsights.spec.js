@@ -1,13 +1,10 @@
-import { interceptRequests } from '../support/adminScenario';
+import { createSeededAdminSession, interceptRequests } from '../support/adminScenario';
 import { getButton, getIssueCards, openAllIssues } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/adminFixtures';
-import { createSession } from '../support/TestHospital';
 
 test('Insights of the seeded hospital', async ({ openPhone }) => {
-  const page = await openPhone(
-    await createSession({ email: 'admin@riverside.example', name: 'Admin' }),
-  );
+  const page = await openPhone(await createSeededAdminSession());
   await openAllIssues(page);
   await getButton(page, 'Insights').click();
 

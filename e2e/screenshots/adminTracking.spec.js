@@ -1,10 +1,15 @@
-import { arrangeAdminScenario, interceptRequests } from '../support/adminScenario';
+import {
+  arrangeAdminScenario,
+  createSeededAdminSession,
+  interceptRequests,
+} from '../support/adminScenario';
 import {
   closeSheet,
   getButton,
   getIssueCards,
   openAllIssues,
   selectCalendarDay,
+  scrollUntilInViewport,
   selectFilter,
 } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
@@ -66,4 +71,18 @@ test('All Issues without issues', async ({ hospital, openPhone }) => {
   await getButton(page, 'Retry').click();
   await expect(page.getByText('No issues yet')).toBeVisible();
   await captureScreen(page, 'admin-issues-empty');
+});
+
+test('the next page of All Issues', async ({ openPhone }) => {
+  const page = await openPhone(await createSeededAdminSession());
+  await openAllIssues(page);
+  await getIssueCards(page).first().hover();
+  const { failRequests } = await interceptRequests(page, '/issues');
+
+  await scrollUntilInViewport(page, page.getByRole('progressbar', { name: 'Loading' }));
+  await captureScreen(page, 'admin-issues-next-page');
+
+  failRequests();
+  await scrollUntilInViewport(page, getButton(page, 'Retry'));
+  await captureScreen(page, 'admin-issues-next-page-error');
 });

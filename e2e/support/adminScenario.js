@@ -1,6 +1,7 @@
 import { patchStaff, SECONDS_PER_HOUR } from './adminSteps';
 import { getFilePath } from './fixtures';
 import { LONGEST_TEXTS } from './longestTexts';
+import { createSession } from './TestHospital';
 
 const SKILLS = ['cleaning', 'maintenance', 'noise'];
 
@@ -15,6 +16,10 @@ const ISSUES = {
   door: { areaName: 'ICU Waiting Room', category: 'noise', description: 'A door keeps banging.', ageHours: 1.69 },
   desk: { areaName: 'Outpatients Desk', category: 'staff_shortage', description: 'Nobody is at the desk.', ageHours: 0.34 },
 };
+
+export function createSeededAdminSession() {
+  return createSession({ email: 'admin@riverside.example', name: 'Admin' });
+}
 
 async function addStaffMembers(hospital) {
   const addMember = (displayName, department, fields) =>

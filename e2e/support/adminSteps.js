@@ -49,6 +49,14 @@ export async function selectCalendarDay(page, ageInDays) {
   await page.getByTestId(`react-native-paper-dates-day-${dayId}`).click();
 }
 
+/** Scrolls the list under the pointer, whose rows are mounted only near the viewport. */
+export async function scrollUntilInViewport(page, locator) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(locator).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+}
+
 export function patchStaff(hospital, staffMember, fields) {
   return callApi(hospital.admin, 'PATCH', `/staff/${staffMember.id}`, fields);
 }

@@ -7,7 +7,6 @@ import CategoryTile from '../../components/CategoryTile';
 import SearchField from '../../components/SearchField';
 import Sheet from '../../components/Sheet';
 import { formatIssueNumber, formatIssueTitle } from '../../utils/labels';
-import { matchesSearch } from '../../utils/text';
 import AssignFooter from './AssignFooter';
 import AssignNotice from './AssignNotice';
 import CandidateListHeader from './CandidateListHeader';
