@@ -1,7 +1,7 @@
 import { useForm } from '@tanstack/react-form';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { renderWithProviders } from '../../testing/renderScreen';
 import FormTextField from './FormTextField';
@@ -20,7 +20,7 @@ function TestForm({ onRoomRender = () => {} }) {
         validators={noteValidators}
       />
       <Profiler id="room" onRender={onRoomRender}>
-        <FormTextField form={form} name="room" label="Room" />
+        <FormTextField form={form} name="room" label="Room" inlineLabel />
       </Profiler>
     </>
   );
@@ -57,4 +57,10 @@ test('typing does not re-render another field', () => {
   typeNote('abc');
 
   expect(onRoomRender).not.toHaveBeenCalled();
+});
+
+test('pressing an inline label focuses its input', () => {
+  renderWithProviders(<TestForm />);
+  fireEvent.press(screen.getByText('Room', { includeHiddenElements: true }));
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });

@@ -1,13 +1,16 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, fonts, radii, sizes, spacing, typography } from '../../constants/theme';
 import Icon from '../Icon';
+import Text from '../Text';
 
-/** The bordered box of a text field: an optional icon, the input, then `children`. */
+/** The bordered box of a text field: `icon`, the input, `trailingLabel`, then `children`. */
 export default function InputBox({
+  ref,
   icon,
+  trailingLabel,
   hasError = false,
   minHeight,
   onFocus,
@@ -19,6 +22,15 @@ export default function InputBox({
   // Null outside a sheet. A sheet avoids the keyboard only for an input that reports its focus.
   const sheet = useBottomSheetInternal(true);
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // The icon and the label extend the input's touch target, and are not controls of their own.
+  const adornmentProps = {
+    'aria-hidden': true,
+    tabIndex: -1,
+    onPress: () => inputRef.current.focus(),
+  };
 
   function handleFocus(event) {
     sheet?.animatedKeyboardState.set((state) => ({ ...state, target: event.nativeEvent.target }));
@@ -34,8 +46,13 @@ export default function InputBox({
   return (
     <View style={[styles.box, inputProps.editable === false && styles.readOnly, style]}>
       {(isFocused || hasError) && <View style={[styles.ring, hasError && styles.errorRing]} />}
-      {icon && <Icon name={icon} color={colors.meta} style={styles.icon} />}
+      {icon && (
+        <Pressable {...adornmentProps} style={styles.icon}>
+          <Icon name={icon} color={colors.meta} />
+        </Pressable>
+      )}
       <TextInput
+        ref={inputRef}
         placeholderTextColor={colors.meta}
         cursorColor={colors.primary}
         onFocus={handleFocus}
@@ -43,6 +60,13 @@ export default function InputBox({
         style={[styles.input, inputProps.multiline && styles.multiline, minHeight && { minHeight }]}
         {...inputProps}
       />
+      {trailingLabel && (
+        <Pressable {...adornmentProps} style={styles.trailingLabel}>
+          <Text variant="meta" align="right">
+            {trailingLabel}
+          </Text>
+        </Pressable>
+      )}
       {children}
     </View>
   );
@@ -68,7 +92,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   errorRing: { borderColor: colors.danger },
-  icon: { marginLeft: 14, marginRight: -spacing.xs },
+  icon: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: 14,
+    marginRight: -spacing.xs,
+  },
+  trailingLabel: {
+    maxWidth: '50%',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingRight: 14,
+  },
   input: {
     flex: 1,
     minWidth: 0,

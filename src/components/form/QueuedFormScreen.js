@@ -32,7 +32,6 @@ export default function QueuedFormScreen({
   const [isPreparing, setIsPreparing] = useState(false);
   const blockingMessage = isPreparing ? t('media:preparing') : disabledReason;
   const isBlocked = Boolean(blockingMessage) && !isSubmitting;
-  const isAwaitingDelivery = Boolean(draft) && draft.status !== 'refused';
 
   function getSubmitLabel() {
     if (isSubmitting) {
@@ -46,7 +45,7 @@ export default function QueuedFormScreen({
       title={title}
       subtitle={subtitle}
       scrollRef={scrollRef}
-      actionHint={isBlocked ? blockingMessage : isAwaitingDelivery && t('user:form.canLeave')}
+      actionHint={isBlocked ? blockingMessage : isSubmitting && draft && t('drafts:form.canLeave')}
       actions={
         recoveryButton || (
           <Button
@@ -59,8 +58,15 @@ export default function QueuedFormScreen({
         )
       }
     >
-      {error && <Notice announce variant="warning" title={getErrorMessage(t, error)} />}
-      {!disabledReason && <OfflineBanner message={t('drafts:offline')} />}
+      {error && (
+        <Notice
+          announce
+          variant="warning"
+          title={draft && t('drafts:form.notSent')}
+          message={getErrorMessage(t, error)}
+        />
+      )}
+      {!disabledReason && <OfflineBanner message={t('drafts:form.offline')} />}
       {hasRestoredValues && <RestoredValuesNotice onClear={clearValues} />}
       {children}
       <form.Field name="attachments">

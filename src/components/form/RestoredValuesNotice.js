@@ -23,8 +23,8 @@ export default function RestoredValuesNotice({ onClear }) {
   return (
     <Notice
       icon="create"
-      message={t('user:form.restored')}
-      actionLabel={t('user:form.startAgain')}
+      message={t('drafts:form.restored')}
+      actionLabel={t('drafts:form.startAgain')}
       onAction={requestClear}
     />
   );

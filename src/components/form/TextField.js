@@ -31,14 +31,9 @@ export default function TextField({
           accessibilityHint={error || hint}
           value={value}
           hasError={Boolean(error)}
+          trailingLabel={inlineLabel && label}
           {...inputProps}
-        >
-          {inlineLabel && (
-            <Text variant="meta" aria-hidden style={styles.inlineLabel}>
-              {label}
-            </Text>
-          )}
-        </InputBox>
+        />
         <FieldError message={error} />
         {Boolean(hint || maxCount) && (
           <View style={styles.footer}>
@@ -63,7 +58,6 @@ export default function TextField({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   control: { gap: spacing.xs },
-  inlineLabel: { maxWidth: '45%', marginRight: 14, textAlign: 'right' },
   footer: { flexDirection: 'row', gap: spacing.md },
   hint: { flex: 1 },
 });
