@@ -7,12 +7,14 @@ import { useIsOffline } from './useIsOffline';
 
 /**
  * Returns the query result plus `isNotAvailable` (403) and `isPartial`. Offline, an issue that was
- * never opened is partial: `data` is its list row, without timeline or media.
+ * never opened is partial: `data` is its list row, without timeline or media. `listRow` is that
+ * row whenever the issue has not loaded, online too.
  */
 export function useIssue(issueId) {
   const query = useQuery({ ...createIssueQuery(issueId), enabled: Boolean(issueId) });
   const isOffline = useIsOffline();
-  const listRow = isOffline && !query.data ? findListedIssue(issueId) : undefined;
+  const listRow = query.data ? undefined : findListedIssue(issueId);
+  const isPartial = isOffline && Boolean(listRow);
   const partialIssue = useMemo(
     () => listRow && { ...listRow, canChangeCategory: false, updates: [], media: [] },
     [listRow],
@@ -20,8 +22,9 @@ export function useIssue(issueId) {
 
   return {
     ...query,
-    data: query.data ?? partialIssue,
-    isPartial: Boolean(partialIssue),
+    data: isPartial ? partialIssue : query.data,
+    listRow,
+    isPartial,
     isNotAvailable: query.error?.code === 'forbidden',
   };
 }

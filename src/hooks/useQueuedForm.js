@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { getErrorMessage } from '../api/errorMessages';
 import { createEmptyValues, hasContent } from '../drafts/draftRecords';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useDraftForm } from './useDraftForm';
 import { useErrorFocus } from './useErrorFocus';
-import { useErrorSnackbar } from './useErrorSnackbar';
 import { useSnackbar } from './useSnackbar';
 
 // Submitted values stay in `draft` when the form closes, so only later edits can be lost.
@@ -25,7 +25,6 @@ export function useQueuedForm({ schema, sentMessage, onComplete, ...draftTarget 
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const showSnackbar = useSnackbar();
-  const showError = useErrorSnackbar();
   const { scrollRef, registerInput, focusError } = useErrorFocus();
   const draftForm = useDraftForm(draftTarget);
   const { draft, discardValues, uploadProgress } = draftForm;
@@ -40,12 +39,13 @@ export function useQueuedForm({ schema, sentMessage, onComplete, ...draftTarget 
     setError(result.error);
 
     if (!result.error) {
-      showSnackbar(result.outcome === 'sent' ? sentMessage : t('user:form.queued'));
+      showSnackbar(result.outcome === 'sent' ? sentMessage : t('drafts:form.queued'));
       setCompletion(result);
     } else if (navigation.isFocused()) {
       focusError();
     } else {
-      showError(result.error);
+      const message = `${t('drafts:form.notSent')} ${getErrorMessage(t, result.error)}`;
+      showSnackbar(message, { variant: 'error' });
     }
   }
 

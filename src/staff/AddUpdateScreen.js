@@ -15,7 +15,8 @@ import UpdatePhrases from './UpdatePhrases';
 export default function AddUpdateScreen({ navigation, route }) {
   const { issueId, action, draftId } = route.params;
   const { t } = useTranslation();
-  const { data: issue, isNotAvailable } = useIssue(issueId);
+  const { data, listRow, isNotAvailable } = useIssue(issueId);
+  const issue = data ?? listRow;
   const actionBlock = useActionBlock(issueId);
   const queuedForm = useQueuedForm({
     kind: action,

@@ -8,7 +8,7 @@ function listPhraseKeys(action, category) {
     return ['staff:phrases.note'];
   }
   const generalKey = 'staff:phrases.done.general';
-  return category ? [generalKey, `staff:phrases.done.${category}`] : [generalKey];
+  return category ? [`staff:phrases.done.${category}`, generalKey] : [generalKey];
 }
 
 export default function UpdatePhrases({ action, category, onSelect }) {

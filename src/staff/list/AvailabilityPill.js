@@ -5,16 +5,14 @@ import AvailabilitySwitch from '../../components/AvailabilitySwitch';
 import Card from '../../components/Card';
 import Text from '../../components/Text';
 import { radii } from '../../constants/theme';
-import { useAccount } from '../../hooks/useAccount';
 
 export default function AvailabilityPill() {
   const { t } = useTranslation();
-  const { available } = useAccount();
 
   return (
     <Card style={styles.pill}>
       <Text variant="label" maxFontSizeMultiplier={1.4} aria-hidden>
-        {available ? t('staff:list.available') : t('staff:list.unavailable')}
+        {t('staff:list.available')}
       </Text>
       <AvailabilitySwitch label={t('account:available')} />
     </Card>

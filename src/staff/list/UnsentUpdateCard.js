@@ -24,6 +24,9 @@ export default function UnsentUpdateCard({ draft, issue }) {
             {joinDetails(issue.areaName, formatIssueNumber(issue.issueNumber))}
           </Text>
         )}
+        {draft.error?.code === 'forbidden' && (
+          <Text variant="meta">{t('staff:list.taskGone')}</Text>
+        )}
       </View>
       <Text selectable>{draft.values.note}</Text>
       <DraftStatus draft={draft} onEdit={issue && editUpdate} />

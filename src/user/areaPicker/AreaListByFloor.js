@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Pill from '../../components/Pill';
 import PillRow from '../../components/PillRow';
 import { useAreas } from '../../hooks/useAreas';
+import { groupAreasByFloor } from '../../utils/floorGroups';
 import { formatFloor } from '../../utils/labels';
 import { createSectionRow } from '../../utils/listRows';
 import { matchesSearch } from '../../utils/text';
-import { groupAreasByFloor } from './floorGroups';
 import LocationList from './LocationList';
 
 export default function AreaListByFloor({ hospitalId, onSelect, onChangeHospital }) {

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   fullWidthOption: { flexBasis: '100%' },
-  inlineOption: { flexDirection: 'row', gap: OPTION_GAP, padding: 10, paddingRight: spacing.xs },
+  inlineOption: { flexDirection: 'row', gap: OPTION_GAP, padding: 10, paddingRight: spacing.sm },
   stackedOption: { gap: 2, padding: 7 },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   label: { flexShrink: 1 },

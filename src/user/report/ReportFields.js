@@ -53,6 +53,7 @@ export default function ReportFields({ queuedForm }) {
         name="roomLabel"
         icon="bed-outline"
         label={t('user:report.roomLabel')}
+        placeholder={t('user:report.roomPlaceholder')}
         autoCorrect={false}
         enterKeyHint="done"
         editable={!isSubmitting}

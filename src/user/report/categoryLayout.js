@@ -5,7 +5,7 @@ export const OPTION_GAP = 10;
 // An upper estimate for the labels' typeface at font scale 1.
 const CHARACTER_WIDTH = 8.2;
 // An option's borders and horizontal padding.
-const OPTION_INSETS = 18;
+const OPTION_INSETS = 22;
 
 /** Chooses the densest layout of the category options in which no word of `labels` breaks. */
 export function chooseCategoryLayout(labels, { width, fontScale }) {

@@ -12,18 +12,22 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useIsInBackground } from '../../hooks/useIsInBackground';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import UnfinishedReportNotice from '../UnfinishedReportNotice';
 import ScanResultCard from './ScanResultCard';
 import { useCodeScanner } from './useCodeScanner';
 import Viewfinder from './Viewfinder';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+// Leaves room for one notice, so that the viewfinder stays still when it appears.
+const HEADER_MIN_HEIGHT = 168;
 
 export default function CodeScanner({ onChooseArea, onCameraError }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isWindowShort = useIsWindowShort();
   const isInBackground = useIsInBackground();
   const { result, isChecking, handleBarcode, resetScanner, dismissResult } = useCodeScanner();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -51,17 +55,25 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
         />
       )}
       <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.overlay}>
-        <View style={[styles.panel, styles.topPanel, { paddingTop: insets.top + spacing.md }]}>
+        <View
+          style={[
+            styles.panel,
+            styles.header,
+            { paddingTop: insets.top + spacing.md },
+            !isWindowShort && { minHeight: insets.top + HEADER_MIN_HEIGHT },
+          ]}
+        >
           <Text variant="tabTitle" role="heading" color={colors.white} align="center">
             {t('user:scan.title')}
           </Text>
           <Text variant="bodyLarge" color={colors.darkBody} align="center">
             {t('user:scan.hint')}
           </Text>
-          <OfflineBanner message={t('user:scan.offline')} style={styles.offlineBanner} />
+          <OfflineBanner message={t('user:scan.offline')} style={styles.notice} />
+          <UnfinishedReportNotice style={styles.notice} />
         </View>
-        <Viewfinder isChecking={isChecking} />
-        <View style={[styles.panel, styles.bottomPanel]}>
+        {!(result && isWindowShort) && <Viewfinder isChecking={isChecking} />}
+        <View style={[styles.panel, styles.controls]}>
           {result ? (
             <ScanResultCard
               result={result}
@@ -79,38 +91,29 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
               style={styles.torch}
             />
           )}
-          <View style={styles.actions}>
-            <UnfinishedReportNotice />
-            <Button
-              variant="translucent"
-              icon="list"
-              label={t('user:scan.chooseArea')}
-              onPress={onChooseArea}
-            />
-          </View>
         </View>
       </ScrollView>
+      <View style={[styles.panel, styles.footer, isWindowShort && styles.shortFooter]}>
+        <Button
+          variant="translucent"
+          icon={isWindowShort ? undefined : 'list'}
+          label={t('user:scan.chooseArea')}
+          onPress={onChooseArea}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // The bottom panel takes over this padding, so that the scrim reaches behind the tab bar.
+  // The footer takes over this padding, so that the scrim reaches behind the tab bar.
   screen: { paddingBottom: 0 },
   overlay: { flexGrow: 1 },
-  panel: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.translucentDark,
-  },
-  topPanel: { justifyContent: 'center', gap: spacing.xs },
-  bottomPanel: {
-    justifyContent: 'space-around',
-    gap: spacing.md,
-    paddingBottom: radii.sheet + spacing.md,
-  },
-  offlineBanner: { marginTop: spacing.sm },
+  panel: { paddingHorizontal: spacing.gutter, backgroundColor: colors.translucentDark },
+  header: { justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.md },
+  notice: { marginTop: spacing.xs },
+  controls: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
   torch: { alignSelf: 'center' },
-  actions: { gap: spacing.md },
+  footer: { paddingBottom: radii.sheet + spacing.xl },
+  shortFooter: { paddingBottom: radii.sheet + spacing.md },
 });
