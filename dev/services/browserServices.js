@@ -8,12 +8,14 @@ import { browserMediaFiles } from './browserMediaFiles';
 import { browserMediaPicker } from './browserMediaPicker';
 import { createBrowserMediaSources } from './browserMediaSources';
 import { browserNetwork } from './browserNetwork';
+import { preserveCoveredScreenLayout } from './browserScreenLayout';
 import { browserTokenStore as tokenStore } from './browserTokenStore';
 import { devControls } from './devControls';
 import { createRecordingPushGateway } from './recordingPushGateway';
 
 // expo-camera's QR decoder would otherwise download its WebAssembly module from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsset).uri } });
+preserveCoveredScreenLayout();
 
 export function createBrowserServices({ apiUrl, crashReporter }) {
   return {

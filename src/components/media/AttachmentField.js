@@ -34,14 +34,15 @@ export default function AttachmentField({
   const counts = { photoCount: attachments.length, maxCount: LIMITS.photoMaxCount };
 
   function renderAttachment(attachment, index) {
+    const progress = uploadProgress?.[attachment.id];
     return (
       <View key={attachment.id} style={hasVideo && styles.fullRow}>
         {hasVideo ? (
-          <VideoAttachment attachment={attachment} />
+          <VideoAttachment attachment={attachment} isUploading={progress !== undefined} />
         ) : (
           <MediaThumbnail media={attachment} siblings={attachments} style={styles.tile} />
         )}
-        <UploadOverlay progress={uploadProgress?.[attachment.id]} />
+        <UploadOverlay progress={progress} />
         {!isLocked && (
           <IconButton
             icon="close"

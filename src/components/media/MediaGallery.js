@@ -4,7 +4,6 @@ import { spacing } from '../../constants/theme';
 import InlineVideo from './InlineVideo';
 import MediaThumbnail from './MediaThumbnail';
 import RemovedMedia from './RemovedMedia';
-import UploadOverlay from './UploadOverlay';
 
 /** Photos fill rows of two. Of an odd number, the first has a row of its own. */
 function getWideTileStyle(index, photoCount) {
@@ -13,16 +12,9 @@ function getWideTileStyle(index, photoCount) {
 
 /**
  * Shows `media`: the files of an issue or update, or the attachments of a draft. Photos are
- * squares of `size`, or fill the row with `variant="wide"`. `uploadProgress` is by media id.
+ * squares of `size`, or fill the row with `variant="wide"`.
  */
-export default function MediaGallery({
-  issueId,
-  media,
-  variant,
-  size = 72,
-  uploadProgress,
-  style,
-}) {
+export default function MediaGallery({ issueId, media, variant, size = 72, style }) {
   if (media.length === 0) {
     return null;
   }
@@ -34,24 +26,16 @@ export default function MediaGallery({
   return (
     <View style={[styles.gallery, style]}>
       {photos.map((photo, index) => (
-        <View
+        <MediaThumbnail
           key={photo.id}
+          issueId={issueId}
+          media={photo}
+          siblings={photos}
           style={variant === 'wide' ? getWideTileStyle(index, photos.length) : squareStyle}
-        >
-          <MediaThumbnail
-            issueId={issueId}
-            media={photo}
-            siblings={photos}
-            style={StyleSheet.absoluteFill}
-          />
-          <UploadOverlay progress={uploadProgress?.[photo.id]} />
-        </View>
+        />
       ))}
       {videos.map((video) => (
-        <View key={video.id} style={styles.fullRow}>
-          <InlineVideo issueId={issueId} media={video} />
-          <UploadOverlay progress={uploadProgress?.[video.id]} />
-        </View>
+        <InlineVideo key={video.id} issueId={issueId} media={video} />
       ))}
       {removedFiles.map((file) => (
         <View key={file.id} style={styles.fullRow}>

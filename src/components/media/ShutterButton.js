@@ -12,7 +12,7 @@ export default function ShutterButton({ mode, isRecording, disabled, onPress }) 
   return (
     <Pressable
       role="button"
-      aria-label={mode === 'video' ? videoLabel : t('media:capture.takePhoto')}
+      aria-label={mode === 'video' ? videoLabel : t('media:capture.shutter')}
       disabled={disabled}
       onPress={onPress}
       style={[styles.ring, disabled && styles.disabled]}

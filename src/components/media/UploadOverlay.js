@@ -25,7 +25,7 @@ export default function UploadOverlay({ progress }) {
       <ProgressBar
         progress={progress}
         label={t('media:uploading')}
-        color={colors.gradientEnd}
+        color={colors.white}
         style={styles.bar}
       />
     </View>
@@ -37,12 +37,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.tile,
     backgroundColor: colors.translucentDark,
     pointerEvents: 'none',
   },
-  bar: { alignSelf: 'stretch' },
+  bar: { alignSelf: 'stretch', backgroundColor: colors.translucentWhiteStrong },
 });

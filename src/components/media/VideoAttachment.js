@@ -7,17 +7,19 @@ import PlayOverlay from './PlayOverlay';
 import VideoSurface from './VideoSurface';
 
 /** The first frame of an attached video. A tap plays it in the viewer. */
-export default function VideoAttachment({ attachment }) {
+export default function VideoAttachment({ attachment, isUploading }) {
   const navigation = useNavigation();
   const { source, hasFailed, markFailed } = useMediaSource(attachment);
 
   return (
     <View style={styles.frame}>
       {source && !hasFailed && <VideoSurface isPreview source={source} onError={markFailed} />}
-      <PlayOverlay
-        durationSec={attachment.durationSec}
-        onPress={() => navigation.navigate('MediaViewer', { items: [attachment] })}
-      />
+      {!isUploading && (
+        <PlayOverlay
+          durationSec={attachment.durationSec}
+          onPress={() => navigation.navigate('MediaViewer', { items: [attachment] })}
+        />
+      )}
     </View>
   );
 }
