@@ -2,6 +2,7 @@ import QRCode from 'qrcode';
 import { buildQrPayload } from '../../src/utils/qrPayload';
 import { interceptRequests } from '../support/adminScenario';
 import { getButton } from '../support/adminSteps';
+import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
 import { TestHospital } from '../support/TestHospital';
 import { expect, test } from '../support/userFixtures';
@@ -101,4 +102,20 @@ test('camera denied, and the area list', async ({ hospital, openPhone, reporter,
 
   await page.getByRole('searchbox').fill('pharmacy');
   await captureScreen(page, 'user-picker-no-match');
+});
+
+test('a camera that fails, and no areas', async ({ hospital, openPhone, reporter, area }) => {
+  await hospital.reportIssue({ reporter, area });
+  await callApi(hospital.admin, 'PATCH', `/areas/${area.id}`, { active: false });
+  const page = await openPhone(reporter, { url: 'about:blank' });
+  await page.addInitScript(() => {
+    globalThis.navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('camera busy'));
+  });
+  await page.goto('/');
+  await expect(getHeading(page, 'The camera did not start')).toBeVisible();
+  await captureScreen(page, 'user-scan-camera-failed');
+
+  await getButton(page, 'Choose the area from a list').click();
+  await expect(getHeading(page, 'No areas yet')).toBeVisible();
+  await captureScreen(page, 'user-picker-empty');
 });

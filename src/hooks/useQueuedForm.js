@@ -65,7 +65,8 @@ export function useQueuedForm({ schema, sentMessage, onComplete, ...draftTarget 
   }
 
   const hasChanges = useSelector(form.store, ({ values }) => hasUnsubmittedChanges(values, draft));
-  useDiscardGuard(hasChanges && !isSubmitting, { onDiscard: discardValues });
+  // A form that is removed from beneath another screen keeps its stored values, so it need not ask.
+  useDiscardGuard(hasChanges && !isSubmitting && isFocused, { onDiscard: discardValues });
 
   // A slow upload can finish while another screen is open, which must not be closed.
   const handleCompletion = useEffectEvent(onComplete);

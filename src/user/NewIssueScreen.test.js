@@ -195,6 +195,17 @@ test('"Start again" empties a restored form', async () => {
   await waitFor(() => expect(getDescriptionField()).toHaveDisplayValue(''));
 });
 
+test('submitting from a second form, opened by a link, also closes the first', async () => {
+  acceptReports();
+  const { navigation } = await renderNewIssue();
+  await fillReport();
+  await act(async () => navigation.navigate('NewIssue', { area }));
+
+  await pressButton('Submit');
+
+  await waitForRoutes(navigation, [MY_ISSUES_ROUTE, { name: 'IssueDetail' }]);
+});
+
 describe('opened with only a qrToken', () => {
   const params = { qrToken: TEST_QR_TOKEN };
 

@@ -12,6 +12,13 @@ export default function ScanScreen({ navigation }) {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const openAreaPicker = () => navigation.navigate('AreaPicker');
 
+  // Android reports an expired "Only this time" grant as denied, but still shows its prompt.
+  async function recoverPermission() {
+    if (!(await requestPermission())) {
+      openSettings();
+    }
+  }
+
   if (status === 'loading') {
     return <Screen />;
   }
@@ -24,7 +31,7 @@ export default function ScanScreen({ navigation }) {
   const reason = status === 'granted' ? 'failed' : status;
   const actionsByReason = {
     undetermined: { actionLabel: t('user:camera.turnOn'), onAction: requestPermission },
-    denied: { actionLabel: t('common:openSettings'), onAction: openSettings },
+    denied: { actionLabel: t('common:openSettings'), onAction: recoverPermission },
     failed: { actionLabel: t('common:retry'), onAction: () => setHasCameraFailed(false) },
   };
   return (

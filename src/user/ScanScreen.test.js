@@ -182,8 +182,19 @@ describe('the camera', () => {
     expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
   });
 
+  test('starts without the settings if the system can still prompt', async () => {
+    setCameraPermission('denied');
+    const { services } = renderScreen(<ScanScreen />);
+
+    await pressButton('Open settings');
+
+    expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
+    expect(services.systemSettings.openAppSettings).not.toHaveBeenCalled();
+  });
+
   test('starts on return from the settings that allowed it', async () => {
     setCameraPermission('denied');
+    Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
     const { services } = renderScreen(<ScanScreen />);
 
     await pressButton('Open settings');

@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useIsInBackground } from '../../hooks/useIsInBackground';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { useUnfinishedReport } from '../../hooks/useUnfinishedReport';
 import UnfinishedReportNotice from '../UnfinishedReportNotice';
 import ScanResultCard from './ScanResultCard';
 import { useCodeScanner } from './useCodeScanner';
@@ -28,10 +29,12 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isWindowShort = useIsWindowShort();
+  const unfinishedReport = useUnfinishedReport();
   const isInBackground = useIsInBackground();
   const { result, isChecking, handleBarcode, resetScanner, dismissResult } = useCodeScanner();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isCameraActive = isFocused && !isInBackground;
+  const hasRoomForHint = !isWindowShort || !unfinishedReport;
 
   // The torch must not come back on by itself in a dark ward.
   if (isTorchOn && !isCameraActive) {
@@ -66,9 +69,11 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
           <Text variant="tabTitle" role="heading" color={colors.white} align="center">
             {t('user:scan.title')}
           </Text>
-          <Text variant="bodyLarge" color={colors.darkBody} align="center">
-            {t('user:scan.hint')}
-          </Text>
+          {hasRoomForHint && (
+            <Text variant="bodyLarge" color={colors.darkBody} align="center">
+              {t('user:scan.hint')}
+            </Text>
+          )}
           <OfflineBanner message={t('user:scan.offline')} style={styles.notice} />
           <UnfinishedReportNotice style={styles.notice} />
         </View>

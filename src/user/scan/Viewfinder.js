@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import Spinner from '../../components/Spinner';
 import Text from '../../components/Text';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 
-const SIZE = 262;
-const SHORT_WINDOW_SIZE = 180;
+const MIN_SIZE = 170;
+const MAX_SIZE = 262;
+// The height of the scanner's header, a result card, the footer and the tab bar together.
+const SURROUNDING_HEIGHT = 500;
 
 // The paths are in a 100 × 100 view box.
 const SQUARE_PATH = 'M0 0H100V100H0Z';
@@ -20,7 +22,9 @@ const CORNERS_PATH =
 /** A full-width band of the scrim with a clear opening for the code. */
 export default function Viewfinder({ isChecking }) {
   const { t } = useTranslation();
-  const size = useIsWindowShort() ? SHORT_WINDOW_SIZE : SIZE;
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const size = Math.min(Math.max(Math.floor(safeHeight - SURROUNDING_HEIGHT), MIN_SIZE), MAX_SIZE);
   useAnnouncement(isChecking && t('user:scan.checking'));
 
   return (
