@@ -23,9 +23,12 @@ type Store struct {
 	outbox *outbox
 }
 
+// PoolOption changes the configuration of the connection pool, for example to set a tracer.
+type PoolOption func(*pgxpool.Config)
+
 // Open returns a Store for databaseURL that takes every timestamp from clock. It connects lazily.
-func Open(ctx context.Context, databaseURL string, clock func() time.Time) (*Store, error) {
-	pool, err := openPool(ctx, databaseURL)
+func Open(ctx context.Context, databaseURL string, clock func() time.Time, options ...PoolOption) (*Store, error) {
+	pool, err := openPool(ctx, databaseURL, options...)
 	if err != nil {
 		return nil, err
 	}
@@ -53,7 +56,7 @@ func (s *Store) Pool() *pgxpool.Pool {
 	return s.pool
 }
 
-func openPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+func openPool(ctx context.Context, databaseURL string, options ...PoolOption) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse database URL: %w", err)
@@ -67,6 +70,9 @@ func openPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	// JIT compilation takes longer than any of these queries runs.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	config.AfterConnect = registerCodecs
+	for _, applyOption := range options {
+		applyOption(config)
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
