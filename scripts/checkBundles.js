@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const EXPORT_DIRECTORY = path.join(__dirname, '../build/bundles');
-const MAX_BUNDLE_BYTES = 6.5 * 1024 * 1024;
+const MAX_BUNDLE_BYTES = 6_500_000;
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|src\/testing)\//;
 
 function readJson(relativePath) {
