@@ -32,5 +32,5 @@ func (s *server) authenticateRequest(r *http.Request) (domain.Caller, error) {
 	if err != nil {
 		return domain.Caller{}, err
 	}
-	return domain.Caller{Account: account, SessionID: session.ID, SessionExpiresAt: session.ExpiresAt}, nil
+	return domain.Caller{Account: account, SessionID: session.ID}, nil
 }

@@ -31,7 +31,7 @@ func NewWriter(destination io.Writer, admin domain.Account, now time.Time) (*Wri
 	// Without a byte order mark, Excel reads the file in the system's legacy encoding.
 	output := csv.NewWriter(unicode.UTF8BOM.NewEncoder().Writer(destination))
 	output.UseCRLF = true
-	writer := &Writer{output: output, labels: labelsByLocale[admin.Locale], location: location, now: now}
+	writer := &Writer{output: output, labels: translateLabels(admin.Locale), location: location, now: now}
 	if err := output.Write(writer.labels.headings); err != nil {
 		return nil, fmt.Errorf("write export headings: %w", err)
 	}

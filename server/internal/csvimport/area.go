@@ -13,7 +13,7 @@ var areaSchema = schema{
 	keyColumn: contract.ImportColumnName,
 	columnsByHeading: indexKeywords(map[contract.ImportColumn][]string{
 		contract.ImportColumnName:  {"name", "area", "area name", "nombre", "zona", "नाम", "जगह"},
-		contract.ImportColumnFloor: {"floor", "level", "planta", "piso", "मंज़िल", "मंजिल"},
+		contract.ImportColumnFloor: {"floor", "level", "planta", "piso", "मंज़िल"},
 	}),
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
+	"wardwell/server/internal/translation"
 )
 
 const skillSeparators = ",;|/&+"
@@ -20,20 +21,28 @@ var (
 			contract.ImportColumnName:       {"name", "full name", "display name", "staff name", "nombre", "नाम"},
 			contract.ImportColumnRole:       {"role", "rol", "función", "भूमिका"},
 			contract.ImportColumnDepartment: {"department", "dept", "departamento", "विभाग"},
-			contract.ImportColumnSkills:     {"skills", "skill", "habilidades", "competencias", "कौशल", "हुनर"},
+			contract.ImportColumnSkills: {
+				"skills", "skill", "especialidades", "habilidades", "competencias", "कौशल", "हुनर",
+			},
 		}),
 	}
 	rolesByKeyword = indexKeywords(map[domain.Role][]string{
-		domain.RoleStaff: {"staff", "personal", "स्टाफ़", "स्टाफ"},
+		domain.RoleStaff: {"staff", "personal", "स्टाफ़"},
 		domain.RoleAdmin: {"admin", "administrator", "administrador", "administradora", "एडमिन"},
 	})
-	skillsByKeyword = indexKeywords(map[domain.Category][]string{
-		domain.CategoryCleaning:      {"cleaning", "limpieza", "सफ़ाई", "सफाई"},
-		domain.CategoryNoise:         {"noise", "ruido", "शोर"},
-		domain.CategoryMaintenance:   {"maintenance", "mantenimiento", "मरम्मत"},
-		domain.CategoryStaffShortage: {"staff shortage", "falta de personal", "स्टाफ़ की कमी", "स्टाफ की कमी"},
-	})
+	skillsByKeyword = indexKeywords(listSkillSpellings())
 )
+
+func listSkillSpellings() map[domain.Category][]string {
+	spellings := map[domain.Category][]string{}
+	for _, category := range domain.Categories {
+		spellings[category] = []string{string(category)}
+		for _, locale := range domain.Locales {
+			spellings[category] = append(spellings[category], translation.TranslateCategory(locale, category))
+		}
+	}
+	return spellings
+}
 
 // parseStaffRow returns the row as a patch, and an error for its first unknown skill. An empty
 // role cell keeps the role, and an unknown role is left for validation to refuse.

@@ -12,6 +12,9 @@ import (
 	"wardwell/server/internal/domain"
 )
 
+// devanagariNukta is a diacritic that writers often omit.
+const devanagariNukta = '\u093C'
+
 // decodeText accepts UTF-8, or UTF-16 with a byte order mark. NUL is valid in both, but occurs
 // only in files that are not text.
 func decodeText(content []byte) (string, error) {
@@ -46,10 +49,10 @@ func hasContent(cell string) bool {
 }
 
 // normalizeKeyword reduces a heading, role or skill to lower-case letters and digits without
-// Latin accents, so that "E-mail" equals "email" and "Staff shortage" equals "staff_shortage".
+// accents, so that "E-mail" equals "email" and "Staff shortage" equals "staff_shortage".
 func normalizeKeyword(text string) string {
 	return strings.Map(func(character rune) rune {
-		isAccent := unicode.Is(unicode.Inherited, character)
+		isAccent := unicode.Is(unicode.Inherited, character) || character == devanagariNukta
 		if isAccent || !unicode.In(character, unicode.Letter, unicode.Mark, unicode.Digit) {
 			return -1
 		}

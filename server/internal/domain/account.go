@@ -3,7 +3,6 @@ package domain
 import (
 	"slices"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 )
@@ -27,6 +26,9 @@ const (
 	LocaleSpanish Locale = "es"
 	LocaleHindi   Locale = "hi"
 )
+
+// Locales lists every supported locale.
+var Locales = []Locale{LocaleEnglish, LocaleSpanish, LocaleHindi}
 
 // Account is a patient or guardian, or a staff record. Optional text is empty when absent.
 type Account struct {
@@ -52,8 +54,7 @@ type Account struct {
 type Caller struct {
 	Account
 
-	SessionID        uuid.UUID
-	SessionExpiresAt time.Time
+	SessionID uuid.UUID
 }
 
 // NormalizeEmail converts ASCII letters to lower case. Unicode case mapping is avoided because it

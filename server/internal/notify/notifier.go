@@ -74,7 +74,7 @@ func (n *Notifier) SendFallbackMail(ctx context.Context, accountID uuid.UUID) er
 func (n *Notifier) sendMail(ctx context.Context, accountID uuid.UUID, mail Mail) error {
 	err := n.Mailer.Send(ctx, mail)
 	if errors.Is(err, ErrRecipientRejected) {
-		slog.WarnContext(ctx, "discarding undeliverable e-mail", "accountId", accountID, "error", err)
+		slog.WarnContext(ctx, "discarding undeliverable e-mail", "account_id", accountID, "error", err)
 		return nil
 	}
 	return err

@@ -4,6 +4,7 @@ import (
 	"strings"
 
 	"wardwell/server/internal/domain"
+	"wardwell/server/internal/translation"
 )
 
 // Text is a notification as its recipient reads it. Each field is a single line.
@@ -14,15 +15,15 @@ type Text struct {
 
 // FormatNotification returns the text of notification in locale.
 func FormatNotification(notification domain.Notification, locale domain.Locale) Text {
-	title := translateMessage(locale, "title."+string(notification.Kind), map[string]any{
+	title := translation.TranslateMessage(locale, "title."+string(notification.Kind), map[string]any{
 		"IssueCount": notification.IssueCount,
 	})
 	if notification.Kind == domain.NotificationOverdueSummary {
-		return Text{Title: title, Body: translateMessage(locale, "body.overdue_summary", nil)}
+		return Text{Title: title, Body: translation.TranslateMessage(locale, "body.overdue_summary", nil)}
 	}
-	body := translateMessage(locale, "body.issue", map[string]any{
+	body := translation.TranslateMessage(locale, "body.issue", map[string]any{
 		"IssueNumber": notification.IssueNumber,
-		"Category":    translateMessage(locale, "category."+string(notification.Category), nil),
+		"Category":    translation.TranslateCategory(locale, notification.Category),
 		"AreaName":    collapseWhitespace(notification.AreaName),
 	})
 	return Text{Title: title, Body: body}
@@ -30,7 +31,7 @@ func FormatNotification(notification domain.Notification, locale domain.Locale) 
 
 func formatWelcomeMail(account domain.Account, appDownloadURL string) Mail {
 	translateKey := func(key string) string {
-		return translateMessage(account.Locale, "welcomeMail."+key, map[string]any{
+		return translation.TranslateMessage(account.Locale, "welcomeMail."+key, map[string]any{
 			"DisplayName":    collapseWhitespace(account.DisplayName),
 			"HospitalName":   collapseWhitespace(account.HospitalName),
 			"Email":          account.Email,
@@ -50,7 +51,7 @@ func formatWelcomeMail(account domain.Account, appDownloadURL string) Mail {
 func formatFallbackMail(account domain.Account, notifications []domain.Notification, totalCount int) Mail {
 	omittedCount := totalCount - len(notifications)
 	translateKey := func(key string) string {
-		return translateMessage(account.Locale, "fallbackMail."+key, map[string]any{
+		return translation.TranslateMessage(account.Locale, "fallbackMail."+key, map[string]any{
 			"NotificationCount": totalCount,
 			"OmittedCount":      omittedCount,
 		})

@@ -1,4 +1,5 @@
-package notify
+// Package translation holds the text of notifications, e-mail and exports in each language.
+package translation
 
 import (
 	"embed"
@@ -13,14 +14,11 @@ import (
 //go:embed locales/*.json
 var localeFiles embed.FS
 
-var (
-	supportedLocales = []domain.Locale{domain.LocaleEnglish, domain.LocaleSpanish, domain.LocaleHindi}
-	messageBundle    = mustLoadMessageBundle()
-)
+var messageBundle = mustLoadMessageBundle()
 
 func mustLoadMessageBundle() *i18n.Bundle {
 	bundle := i18n.NewBundle(language.English)
-	for _, locale := range supportedLocales {
+	for _, locale := range domain.Locales {
 		if _, err := loadMessageFile(bundle, locale); err != nil {
 			panic(fmt.Errorf("load embedded messages of locale %q: %w", locale, err))
 		}
@@ -32,8 +30,13 @@ func loadMessageFile(bundle *i18n.Bundle, locale domain.Locale) (*i18n.MessageFi
 	return bundle.LoadMessageFileFS(localeFiles, "locales/"+string(locale)+".json")
 }
 
-// translateMessage panics if messageID is missing from the embedded files, which the tests exclude.
-func translateMessage(locale domain.Locale, messageID string, parameters map[string]any) string {
+// TranslateMessage panics if messageID is missing from the embedded files, which the tests exclude.
+func TranslateMessage(locale domain.Locale, messageID string, parameters map[string]any) string {
 	localizer := i18n.NewLocalizer(messageBundle, string(locale))
 	return localizer.MustLocalize(&i18n.LocalizeConfig{MessageID: messageID, TemplateData: parameters})
+}
+
+// TranslateCategory returns the name of category in locale.
+func TranslateCategory(locale domain.Locale, category domain.Category) string {
+	return TranslateMessage(locale, "category."+string(category), nil)
 }
