@@ -51,11 +51,19 @@ func markDatabase(ctx context.Context, config *pgx.ConnConfig) error {
 	}
 	defer connection.Close(ctx)
 
-	var isForeign bool
-	err = connection.QueryRow(ctx,
-		`SELECT to_regclass('dev_seed') IS NULL AND EXISTS (SELECT FROM pg_stat_user_tables)`).Scan(&isForeign)
+	var owner string
+	var hasOwnerPrivileges, isForeign bool
+	err = connection.QueryRow(ctx, `
+		SELECT pg_get_userbyid(datdba), pg_has_role(datdba, 'USAGE'),
+			to_regclass('dev_seed') IS NULL AND EXISTS (SELECT FROM pg_stat_user_tables)
+		FROM pg_database WHERE datname = current_database()`,
+	).Scan(&owner, &hasOwnerPrivileges, &isForeign)
 	if err != nil {
-		return fmt.Errorf("list tables: %w", err)
+		return fmt.Errorf("inspect database: %w", err)
+	}
+	if !hasOwnerPrivileges {
+		return fmt.Errorf("database %q belongs to the role %q: set DATABASE_URL to another database name",
+			config.Database, owner)
 	}
 	if isForeign {
 		return fmt.Errorf("database %q has tables that the dev server did not create: "+
@@ -77,7 +85,7 @@ func recreateDatabase(ctx context.Context, config *pgx.ConnConfig) error {
 	defer connection.Close(ctx)
 
 	name := pgx.Identifier{config.Database}.Sanitize()
-	if _, err := connection.Exec(ctx, `DROP DATABASE IF EXISTS `+name+` WITH (FORCE)`); err != nil {
+	if _, err := connection.Exec(ctx, `DROP DATABASE IF EXISTS `+name); err != nil {
 		return fmt.Errorf("drop database %s of DATABASE_URL: %w", name, err)
 	}
 	if _, err := connection.Exec(ctx, `CREATE DATABASE `+name+` TEMPLATE template0 ENCODING 'UTF8'`); err != nil {

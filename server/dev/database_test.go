@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
@@ -96,7 +97,7 @@ func TestAccountsSurviveAChangeOfNetworkAddress(t *testing.T) {
 func TestConnectionFailureIsOneLineThatNamesTheSetting(t *testing.T) {
 	t.Parallel()
 	otherService := httptest.NewUnstartedServer(http.NotFoundHandler())
-	otherService.Config.ReadHeaderTimeout = pollInterval
+	otherService.Config.ReadHeaderTimeout = 50 * time.Millisecond
 	otherService.Start()
 	defer otherService.Close()
 

@@ -20,8 +20,6 @@ import (
 const (
 	accountsFlag = "-accounts=../../dev/accounts.json"
 	adminEmail   = "admin@hillside.example"
-	pollTimeout  = time.Minute
-	pollInterval = 50 * time.Millisecond
 )
 
 // devClient calls a running dev server, with a session if token is set.
@@ -46,10 +44,10 @@ func startDevServer(t *testing.T) devClient {
 	result := make(chan error, 1)
 	go func() { result <- runDevServer(t.Context(), []string{"-empty", accountsFlag}, environment) }()
 	t.Cleanup(func() { assert.NoError(t, <-result) })
-	require.Eventually(t, func() bool {
+	postgrestest.WaitUntil(t, func() bool {
 		connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", address)
 		return err == nil && connection.Close() == nil
-	}, pollTimeout, pollInterval)
+	})
 
 	client := devClient{t: t, serverURL: "http://" + address}
 	hospital := jsonObject{"name": "Hillside", "timeZone": "UTC", "adminEmail": adminEmail}
@@ -89,10 +87,10 @@ func reportIssue(admin devClient) contract.IssueDetail {
 
 func waitForFirstItem[T any](client devClient, path string) T {
 	var items []T
-	require.Eventually(client.t, func() bool {
+	postgrestest.WaitUntil(client.t, func() bool {
 		items = sendJSON[map[string][]T](client, http.MethodGet, path, nil)["items"]
 		return len(items) > 0
-	}, pollTimeout, pollInterval)
+	})
 	return items[0]
 }
 

@@ -1,8 +1,6 @@
 package apitest
 
 import (
-	"testing"
-
 	"github.com/stretchr/testify/require"
 
 	"wardwell/server/internal/api"
@@ -18,7 +16,7 @@ const (
 )
 
 // newAuthDependencies configures no provider. Tests of the sign-in flow replace OIDCClient.
-func newAuthDependencies(_ testing.TB, fixture *postgrestest.Fixture) api.AuthDependencies {
+func newAuthDependencies(fixture *postgrestest.Fixture) api.AuthDependencies {
 	return api.AuthDependencies{
 		TokenSigner:     auth.NewTokenSigner(SessionSecret, fixture.Clock.Now),
 		OIDCClient:      auth.NewOIDCClient(auth.OIDCConfig{}),

@@ -19,6 +19,9 @@ import (
 
 const formBoundary = "form-boundary-7f3a9c"
 
+// FormContentType is the Content-Type of a body from EncodeForm.
+const FormContentType = "multipart/form-data; boundary=" + formBoundary
+
 // FormPart is one part of a multipart form.
 type FormPart struct {
 	Name    string
@@ -62,7 +65,7 @@ func EncodeForm(t testing.TB, parts ...FormPart) []byte {
 func (c *Client) NewUploadRequest(body io.Reader) *http.Request {
 	c.server.t.Helper()
 	request := c.NewRequest(http.MethodPost, "/media", body)
-	request.Header.Set("Content-Type", "multipart/form-data; boundary="+formBoundary)
+	request.Header.Set("Content-Type", FormContentType)
 	return request
 }
 

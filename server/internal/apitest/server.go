@@ -5,8 +5,6 @@ package apitest
 import (
 	"log/slog"
 	"net/http/httptest"
-	"strings"
-	"sync"
 	"testing"
 
 	"wardwell/server/internal/api"
@@ -22,7 +20,7 @@ type Server struct {
 
 	t          testing.TB
 	httpServer *httptest.Server
-	logs       logBuffer
+	logs       LogBuffer
 }
 
 // NewServer starts a Server that stops after the test. Each option may change its dependencies.
@@ -33,7 +31,7 @@ func NewServer(t testing.TB, options ...func(*api.Dependencies)) *Server {
 	server.Dependencies = api.Dependencies{
 		Store:  fixture.Store,
 		Logger: slog.New(slog.NewJSONHandler(&server.logs, nil)),
-		Auth:   newAuthDependencies(t, fixture),
+		Auth:   newAuthDependencies(fixture),
 		Media:  newMediaDependencies(t, fixture),
 		Events: newEventDependencies(t, fixture),
 	}
@@ -46,35 +44,12 @@ func NewServer(t testing.TB, options ...func(*api.Dependencies)) *Server {
 	t.Cleanup(func() {
 		server.httpServer.CloseClientConnections()
 		server.httpServer.Close()
-		if t.Failed() {
-			server.printErrorLogs()
-		}
+		server.logs.PrintErrorsIfFailed(t)
 	})
 	return server
 }
 
 // ReadLogs returns the JSON lines that the API has logged.
 func (s *Server) ReadLogs() string {
-	s.logs.mutex.Lock()
-	defer s.logs.mutex.Unlock()
-	return s.logs.text.String()
-}
-
-func (s *Server) printErrorLogs() {
-	for line := range strings.Lines(s.ReadLogs()) {
-		if !strings.Contains(line, `"level":"INFO"`) {
-			s.t.Log(line)
-		}
-	}
-}
-
-type logBuffer struct {
-	mutex sync.Mutex
-	text  strings.Builder
-}
-
-func (b *logBuffer) Write(data []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.text.Write(data)
+	return s.logs.String()
 }

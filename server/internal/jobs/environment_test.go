@@ -5,7 +5,6 @@ import (
 	"slices"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -16,11 +15,7 @@ import (
 	"wardwell/server/internal/notify"
 	"wardwell/server/internal/notify/smtptest"
 	"wardwell/server/internal/postgres"
-)
-
-const (
-	conditionTimeout = time.Minute
-	pollInterval     = 20 * time.Millisecond
+	"wardwell/server/internal/postgrestest"
 )
 
 type recordedPush struct {
@@ -105,9 +100,7 @@ func (e *environment) disableNotifications(account domain.Account) {
 
 func (e *environment) waitUntil(isSatisfied func() bool) {
 	e.t.Helper()
-	for startTime := time.Now(); !isSatisfied(); time.Sleep(pollInterval) {
-		require.Less(e.t, time.Since(startTime), conditionTimeout, "the condition was not satisfied")
-	}
+	postgrestest.WaitUntil(e.t, isSatisfied)
 }
 
 func (e *environment) waitForQueue(queue string) {

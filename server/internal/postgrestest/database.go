@@ -7,8 +7,8 @@ import (
 	"crypto/rand"
 	"net/url"
 	"os"
-	"strconv"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -17,23 +17,40 @@ import (
 	"wardwell/server/internal/postgres"
 )
 
-const defaultDatabaseURL = "postgres://localhost:5432/wardwell_dev?sslmode=disable"
+const (
+	defaultDatabaseURL = "postgres://localhost:5432/wardwell_dev?sslmode=disable"
+	// reusedDatabaseCount also bounds the tests that run at once, which keeps their connections
+	// within PostgreSQL's default limit on a machine with many cores.
+	reusedDatabaseCount = 4
+)
+
+var (
+	freeDatabaseIndexes = newIndexQueue()
+	testsWithDatabase   sync.Map
+)
+
+func newIndexQueue() chan int {
+	indexes := make(chan int, reusedDatabaseCount)
+	for index := range reusedDatabaseCount {
+		indexes <- index
+	}
+	return indexes
+}
 
 // CreateDatabase returns the URL of a migrated database without rows that no other test is using.
+// A test may call it once.
 //
 // Dropping a database forces a checkpoint, which takes much longer than a typical test. So the
-// databases wardwell_test_0, wardwell_test_1 and so on are kept and reused, by later runs too. One
-// is recreated only if the migrations have changed or a test has altered its schema.
+// databases wardwell_test_<role OID>_<index> are kept and reused, by later runs of the same role
+// too. One is recreated only if the migrations have changed or a test has altered its schema.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	server := connectToServer(t)
-	name := reserveDatabaseName(t, server)
+	server, name := reserveDatabase(t)
 	databaseURL := formatDatabaseURL(t, name)
-	execStatement(t, server, `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-		WHERE datname = $1 AND backend_type = 'client backend'`, name)
 
+	terminateConnections(t, server, name)
 	if err := resetDatabase(t.Context(), databaseURL); err != nil {
-		execStatement(t, server, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)")
+		dropDatabase(t, server, name)
 		createNamedDatabase(t, server, name)
 		require.NoError(t, postgres.Migrate(t.Context(), databaseURL))
 		require.NoError(t, recordSchemaChecksum(t.Context(), databaseURL))
@@ -47,23 +64,41 @@ func CreateEmptyDatabase(t testing.TB) string {
 	server := connectToServer(t)
 	name := "wardwell_test_" + strings.ToLower(rand.Text())
 	createNamedDatabase(t, server, name)
-	t.Cleanup(func() { execStatement(t, server, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)") })
+	t.Cleanup(func() { dropDatabase(t, server, name) })
 	return formatDatabaseURL(t, name)
 }
 
-// reserveDatabaseName returns the first name that no test of any process holds. The reservation
-// lasts as long as the connection.
-func reserveDatabaseName(t testing.TB, server *pgx.Conn) string {
+// reserveDatabase waits for a reused database that no test of any process holds. The reservation
+// lasts until the test ends.
+func reserveDatabase(t testing.TB) (server *pgx.Conn, name string) {
 	t.Helper()
-	for index := 0; ; index++ {
-		name := "wardwell_test_" + strconv.Itoa(index)
-		var isReserved bool
-		row := server.QueryRow(t.Context(), `SELECT pg_try_advisory_lock(hashtext($1))`, name)
-		require.NoError(t, row.Scan(&isReserved))
-		if isReserved {
-			return name
-		}
-	}
+	_, hasDatabase := testsWithDatabase.LoadOrStore(t, true)
+	require.False(t, hasDatabase, "a test that waits for a second database can deadlock; use subtests")
+	index := <-freeDatabaseIndexes
+	t.Cleanup(func() {
+		testsWithDatabase.Delete(t)
+		freeDatabaseIndexes <- index
+	})
+
+	server = connectToServer(t)
+	const nameQuery = `SELECT format('wardwell_test_%s_%s', oid, $1::integer) FROM pg_roles WHERE rolname = current_user`
+	require.NoError(t, server.QueryRow(t.Context(), nameQuery, index).Scan(&name))
+	execStatement(t, server, `SELECT pg_advisory_lock(hashtext($1))`, name)
+	return server, name
+}
+
+func terminateConnections(t testing.TB, server *pgx.Conn, name string) {
+	t.Helper()
+	execStatement(t, server,
+		`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user`, name)
+}
+
+// dropDatabase avoids WITH (FORCE), which can be denied to a role that is not a superuser while
+// autovacuum runs.
+func dropDatabase(t testing.TB, server *pgx.Conn, name string) {
+	t.Helper()
+	terminateConnections(t, server, name)
+	execStatement(t, server, "DROP DATABASE IF EXISTS "+name)
 }
 
 func createNamedDatabase(t testing.TB, server *pgx.Conn, name string) {
