@@ -35,10 +35,7 @@ func (s *server) deleteAccount(w http.ResponseWriter, r *http.Request, caller do
 	if err := s.Store.DeleteAccount(r.Context(), caller.Account); err != nil {
 		return err
 	}
-	// The files stay queued after a failure, and the scheduled clean-up retries them.
-	if err := s.Media.Service.DeleteQueuedFiles(r.Context()); err != nil {
-		s.Logger.ErrorContext(r.Context(), "deleting the files of an account failed", "error", err)
-	}
+	s.deleteRemovedFiles(r.Context())
 	w.WriteHeader(http.StatusNoContent)
 	return nil
 }

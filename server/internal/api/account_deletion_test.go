@@ -1,6 +1,7 @@
 package api_test
 
 import (
+	"bytes"
 	"io/fs"
 	"net/http"
 	"path/filepath"
@@ -107,17 +108,59 @@ func TestDeleteAccountDeletesThePhotosOfANewReport(t *testing.T) {
 	assert.Empty(t, photo.listFiles(t))
 }
 
+// deleteReporterAtWorkDone returns the photo's issue, whose reporter is deleted once the work is done.
+func (photo storedPhoto) deleteReporterAtWorkDone(t *testing.T) domain.IssueDetail {
+	t.Helper()
+	issue := photo.CreateIssue(photo.report)
+	for _, action := range []domain.Action{domain.ActionAssign, domain.ActionStart, domain.ActionWorkDone} {
+		issue = photo.ApplyAction(issue, action)
+	}
+	deleteOwnAccount(t, photo.SignIn(photo.Reporter))
+	return issue
+}
+
+func (photo storedPhoto) downloadAs(viewer domain.Account) *apitest.Response {
+	return photo.SignIn(viewer).Get("/media/" + photo.report.MediaIDs[0].String())
+}
+
 func TestPhotosOfADeletedAccountStayUntilTheWorkIsResolved(t *testing.T) {
 	t.Parallel()
 	photo := storeReporterPhoto(t)
-	issue := photo.ApplyAction(photo.CreateIssue(photo.report), domain.ActionAssign)
-	deleteOwnAccount(t, photo.SignIn(photo.Reporter))
+
+	photo.deleteReporterAtWorkDone(t)
+
+	assert.Equal(t, http.StatusOK, photo.downloadAs(photo.Staff).Status)
+}
+
+func TestResolutionDeletesThePhotosOfADeletedAccountAtOnce(t *testing.T) {
+	t.Parallel()
+	photo := storeReporterPhoto(t)
+	path := "/issues/" + photo.deleteReporterAtWorkDone(t).ID.String() + "/transition"
+
+	response := photo.SignIn(photo.Admin).Post(path, jsonObject{"updateId": uuid.New(), "action": "resolve"})
+
+	require.Equal(t, http.StatusOK, response.Status)
+	assert.Empty(t, photo.listFiles(t))
+}
+
+func TestErasedPhotoIsUnreadableBeforeItsFileIsDeleted(t *testing.T) {
+	t.Parallel()
+	photo := storeReporterPhoto(t)
+
+	photo.ApplyAction(photo.deleteReporterAtWorkDone(t), domain.ActionResolve)
+
 	require.NotEmpty(t, photo.listFiles(t))
+	apitest.RequireError(t, photo.downloadAs(photo.Admin), http.StatusGone, domain.CodeMediaRemoved)
+}
 
-	for _, action := range []domain.Action{domain.ActionStart, domain.ActionWorkDone, domain.ActionResolve} {
-		issue = photo.ApplyAction(issue, action)
-	}
-	require.NoError(t, photo.Dependencies.Media.Service.DeleteUnusedFiles(t.Context()))
+func TestUploadThatFinishesAfterTheDeletionOfItsAccountIsNotStored(t *testing.T) {
+	t.Parallel()
+	photo := storeReporterPhoto(t)
+	deleteOwnAccount(t, photo.SignIn(photo.Reporter))
+	upload := media.Upload{ID: uuid.New(), IssueID: uuid.New(), Owner: photo.Reporter}
 
+	_, err := photo.Dependencies.Media.Service.SaveFile(t.Context(), upload, bytes.NewReader(apitest.EncodePhoto(t)))
+
+	require.ErrorIs(t, err, domain.ErrUnauthenticated)
 	assert.Empty(t, photo.listFiles(t))
 }

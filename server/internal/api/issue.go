@@ -78,5 +78,8 @@ func (s *server) transitionIssue(w http.ResponseWriter, r *http.Request, caller 
 	if err != nil {
 		return err
 	}
+	if detail.IsErased() {
+		s.deleteRemovedFiles(r.Context())
+	}
 	return writeJSON(w, http.StatusOK, newIssueDetailResponse(detail, caller.Account, s.Store.Now()))
 }

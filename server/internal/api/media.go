@@ -1,7 +1,10 @@
 package api
 
 import (
+	"context"
+	"errors"
 	"fmt"
+	"io/fs"
 	"net/http"
 	"strconv"
 
@@ -35,6 +38,11 @@ func (s *server) downloadMedia(w http.ResponseWriter, r *http.Request, caller do
 		openFile = s.Media.Service.OpenThumbnail
 	}
 	file, err := openFile(stored)
+	// A removal after the row was read, or between the two steps of a backup, leaves no file.
+	if errors.Is(err, fs.ErrNotExist) {
+		s.Logger.ErrorContext(r.Context(), "media file is missing", "object_key", stored.ObjectKey)
+		return domain.ErrMediaRemoved
+	}
 	if err != nil {
 		return fmt.Errorf("open media file: %w", err)
 	}
@@ -58,10 +66,15 @@ func (s *server) removeMedia(w http.ResponseWriter, r *http.Request, caller doma
 	if err := s.Store.RemoveMedia(r.Context(), caller.Account, id); err != nil {
 		return err
 	}
-	// Nobody can read the file any more, and the scheduled clean-up retries its deletion.
-	if err := s.Media.Service.DeleteQueuedFiles(r.Context()); err != nil {
-		s.Logger.ErrorContext(r.Context(), "delete removed media file", "error", err)
-	}
+	s.deleteRemovedFiles(r.Context())
 	w.WriteHeader(http.StatusNoContent)
 	return nil
+}
+
+// deleteRemovedFiles only logs a failure: nobody can read the files any more, and the scheduled
+// clean-up retries their deletion.
+func (s *server) deleteRemovedFiles(ctx context.Context) {
+	if err := s.Media.Service.DeleteQueuedFiles(ctx); err != nil {
+		s.Logger.ErrorContext(ctx, "deleting removed media files failed", "error", err)
+	}
 }

@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"net/http"
+	"os"
 	"testing"
 	"time"
 
@@ -151,4 +152,13 @@ func TestOnlyTheHospitalsAdminRemovesAFile(t *testing.T) {
 	}
 
 	assertDownloadStatus(t, server, path, http.StatusOK, server.Reporter)
+}
+
+func TestMissingFileIsReportedAsRemovedAndLogged(t *testing.T) {
+	t.Parallel()
+	photo := storeReporterPhoto(t)
+	require.NoError(t, os.RemoveAll(photo.directory))
+
+	apitest.RequireError(t, photo.downloadAs(photo.Reporter), http.StatusGone, domain.CodeMediaRemoved)
+	assert.Contains(t, photo.ReadLogs(), "media file is missing")
 }

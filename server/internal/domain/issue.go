@@ -108,6 +108,11 @@ func (i Issue) IsOverdue(now time.Time) bool {
 	return i.DueAt != nil && now.After(*i.DueAt)
 }
 
+// IsErased reports whether the report's content was erased with its reporter's account.
+func (i Issue) IsErased() bool {
+	return i.Description == ""
+}
+
 // NeedsReassignment reports whether the issue waits for someone who is no longer active staff.
 func (i Issue) NeedsReassignment() bool {
 	return slices.Contains(OpenTaskStatuses, i.Status) && !i.AssigneeIsActiveStaff

@@ -16,6 +16,9 @@ const (
 	MediaVideo MediaType = "video"
 )
 
+// ErrMediaRemoved is returned to a viewer who could read the file before its removal.
+var ErrMediaRemoved = NewError(CodeMediaRemoved, "the file has been removed")
+
 // Media is an uploaded file.
 type Media struct {
 	ID      uuid.UUID

@@ -101,7 +101,8 @@ func PlanChangeNotifications(change IssueChange) []NotificationRequest {
 	if rule.reporter != "" && issue.Status != change.PreviousStatus {
 		addRequest(NotificationRequest{Kind: rule.reporter, AccountID: issue.ReporterID})
 	}
-	if rule.assignee != "" {
+	// An assignee who was promoted to admin may be the actor.
+	if rule.assignee != "" && issue.AssigneeIsActiveStaff {
 		addRequest(NotificationRequest{Kind: rule.assignee, AccountID: *issue.AssigneeID})
 	}
 	if rule.admins != "" {

@@ -78,7 +78,7 @@ func (p *Publisher) Flush(ctx context.Context) {
 func (p *Publisher) drainQueue() {
 	for batch := p.takeBatch(); len(batch) > 0; batch = p.takeBatch() {
 		if err := p.sendBatchWithRetries(batch); err != nil {
-			slog.Error("discarding live events", "eventCount", len(batch), "error", err)
+			slog.Error("discarding live events", "event_count", len(batch), "error", err)
 			p.mutex.Lock()
 			p.hasLostEvents = true
 			p.mutex.Unlock()

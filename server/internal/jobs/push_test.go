@@ -164,3 +164,15 @@ func TestMoveInsertsNoJobIfNoRecipientHasPushID(t *testing.T) {
 
 	assert.Zero(t, server.CountRows("river_job"))
 }
+
+func TestAdminWhoSendsBackTheirOwnWorkIsNotNotified(t *testing.T) {
+	t.Parallel()
+	env := newEnvironment(t)
+	issue := env.CreateIssueInStatus(domain.StatusWorkDone)
+	env.ExecSQL(`UPDATE accounts SET role = 'admin' WHERE id = $1`, env.Staff.ID)
+	env.Admin.ID = env.Staff.ID
+
+	env.ApplyAction(issue, domain.ActionSendBack)
+
+	assert.Zero(t, env.CountRows("notifications WHERE kind = 'task_sent_back'"))
+}

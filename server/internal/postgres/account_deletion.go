@@ -33,7 +33,7 @@ func (s *Store) DeleteAccount(ctx context.Context, account domain.Account) error
 
 // deleteAccountData also covers the user account that accountID superseded.
 func (s *Store) deleteAccountData(ctx context.Context, tx *transaction, accountID uuid.UUID) error {
-	deletedIDs, err := queryRows(ctx, tx, func(id *uuid.UUID) []any { return []any{id} },
+	deletedIDs, err := queryRows(ctx, tx, listUUIDTargets,
 		`UPDATE accounts SET deleted_at = $2, active = false WHERE id = $1 OR successor_id = $1 RETURNING id`,
 		accountID, s.Now())
 	if err != nil {

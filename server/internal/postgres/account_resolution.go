@@ -2,11 +2,9 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"wardwell/server/internal/domain"
 )
@@ -84,21 +82,6 @@ func lockClaimableRecord(
 			)
 		ORDER BY accounts.hospital_id = $3 DESC, accounts.created_at, accounts.id`,
 		domain.NormalizeEmail(identity.Email), user.ID, user.HospitalID)
-}
-
-func lockFirstAccount(
-	ctx context.Context, tx *transaction, clauses string, arguments ...any,
-) (account domain.Account, found bool, err error) {
-	query := `SELECT ` + accountColumns + ` FROM ` + accountTables + ` ` + clauses +
-		` LIMIT 1 FOR NO KEY UPDATE OF accounts`
-	err = tx.QueryRow(ctx, query, arguments...).Scan(listAccountTargets(&account)...)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return domain.Account{}, false, nil
-	}
-	if err != nil {
-		return domain.Account{}, false, fmt.Errorf("lock account: %w", err)
-	}
-	return account, true, nil
 }
 
 // saveUser creates the identity's user account, or refreshes its name and e-mail address.

@@ -37,14 +37,11 @@ func (s *Store) eraseReportOfDeletedAccount(ctx context.Context, tx *transaction
 func (s *Store) eraseIdentity(ctx context.Context, tx *transaction, accountID uuid.UUID) error {
 	var batch pgx.Batch
 	batch.Queue(`
-		UPDATE accounts SET auth_subject = NULL, email = '', display_name = '', department = '', push_id = ''
+		UPDATE accounts SET auth_subject = NULL, email = '', display_name = '', department = ''
 		WHERE id = $1`, accountID)
-	batch.Queue(`DELETE FROM sessions WHERE account_id = $1`, accountID)
-	batch.Queue(`DELETE FROM sign_in_codes WHERE account_id = $1`, accountID)
 	batch.Queue(`DELETE FROM notifications WHERE account_id = $1`, accountID)
 	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
 		return fmt.Errorf("erase identity: %w", err)
 	}
-	s.announceAccountChange(tx, accountID)
-	return nil
+	return s.endAllSessions(ctx, tx, accountID)
 }

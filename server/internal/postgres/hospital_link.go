@@ -31,17 +31,15 @@ func linkAccountToHospital(ctx context.Context, tx *transaction, accountID, hosp
 
 func changeHospitalLink(ctx context.Context, tx *transaction, accountID, hospitalID uuid.UUID) error {
 	// The lock is a statement of its own, so that the update sees a report that it waited for.
-	result, err := tx.Exec(ctx, `SELECT FROM accounts WHERE id = $1 AND active FOR NO KEY UPDATE`, accountID)
-	if err != nil {
-		return fmt.Errorf("lock account: %w", err)
+	if err := lockActiveAccount(ctx, tx, accountID); err != nil {
+		return err
 	}
-	if result.RowsAffected() == 0 {
-		return domain.NewError(domain.CodeUnauthenticated, "the account is no longer active")
-	}
+
 	const statement = `
 		UPDATE accounts SET hospital_id = $2
 		WHERE id = $1 AND (hospital_id = $2 OR` + linkCanChangeCondition + `)`
-	if result, err = tx.Exec(ctx, statement, accountID, hospitalID); err != nil {
+	result, err := tx.Exec(ctx, statement, accountID, hospitalID)
+	if err != nil {
 		return fmt.Errorf("update hospital link: %w", err)
 	}
 	if result.RowsAffected() == 0 {

@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -48,9 +47,13 @@ func (s *Store) applyTransition(
 }
 
 // checkAssignee refuses an unknown id in the same way as another hospital's account.
+//
+// It locks the account before a foreign key check does. A first sign-in or a deletion waits for
+// such a check while it holds the lock that setting last_assigned_at needs, which would deadlock.
 func checkAssignee(ctx context.Context, tx *transaction, issue domain.Issue, assigneeID uuid.UUID) error {
-	candidate, err := getAccount(ctx, tx, assigneeID)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+	candidate, _, err := lockFirstAccount(ctx, tx,
+		`WHERE`+staffRecordCondition+`AND accounts.id = $2`, issue.HospitalID, assigneeID)
+	if err != nil {
 		return err
 	}
 	return domain.CheckAssignee(issue, candidate)

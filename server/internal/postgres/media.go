@@ -38,10 +38,11 @@ func (s *Store) CreateMedia(ctx context.Context, upload domain.Media) (domain.Me
 	return stored, nil
 }
 
-// insertMedia locks the owner's account, so that concurrent uploads cannot exceed its limits.
+// insertMedia locks the owner's account, so that concurrent uploads cannot exceed its limits and
+// no upload outlives its deletion.
 func insertMedia(ctx context.Context, tx *transaction, upload domain.Media) (isInserted bool, err error) {
-	if _, err := tx.Exec(ctx, `SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE`, upload.OwnerID); err != nil {
-		return false, fmt.Errorf("lock upload owner: %w", err)
+	if err := lockActiveAccount(ctx, tx, upload.OwnerID); err != nil {
+		return false, err
 	}
 	const statement = `
 		INSERT INTO media (id, issue_id, owner_id, type, content_type, object_key, bytes, duration_sec, created_at)
@@ -78,7 +79,7 @@ func (s *Store) GetMedia(ctx context.Context, viewer domain.Account, id uuid.UUI
 		}
 	}
 	if media.RemovedAt != nil {
-		return domain.Media{}, domain.NewError(domain.CodeMediaRemoved, "the file has been removed")
+		return domain.Media{}, domain.ErrMediaRemoved
 	}
 	return media, nil
 }

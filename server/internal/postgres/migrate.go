@@ -35,6 +35,10 @@ func Migrate(ctx context.Context, databaseURL string) error {
 		return fmt.Errorf("lock migrations: %w", err)
 	}
 
+	// With another encoding the migrations could succeed, but every report would fail.
+	if encoding := lockConnection.PgConn().ParameterStatus("server_encoding"); encoding != "UTF8" {
+		return fmt.Errorf("database encoding is %s, expected UTF8", encoding)
+	}
 	if err := migrateSchema(pool); err != nil {
 		return fmt.Errorf("migrate schema: %w", err)
 	}

@@ -7,6 +7,7 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -71,4 +72,16 @@ func TestReplicasCanMigrateSimultaneously(t *testing.T) {
 	require.NoError(t, err)
 	defer store.Close()
 	assert.NoError(t, store.CheckReadiness(t.Context()))
+}
+
+func TestDatabaseThatIsNotUTF8IsRefused(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.CreateEmptyDatabase(t)
+	config, err := pgx.ParseConfig(databaseURL)
+	require.NoError(t, err)
+	fixture := postgrestest.NewFixture(t)
+	fixture.ExecSQL("DROP DATABASE " + config.Database)
+	fixture.ExecSQL("CREATE DATABASE " + config.Database + " TEMPLATE template0 ENCODING SQL_ASCII LOCALE 'C'")
+
+	assert.EqualError(t, postgres.Migrate(t.Context(), databaseURL), "database encoding is SQL_ASCII, expected UTF8")
 }

@@ -46,7 +46,7 @@ func (s *Store) PublishEvents(liveEvents ...events.Event) {
 }
 
 func (s *Store) publishAfterCommit(tx *transaction, liveEvents ...events.Event) {
-	tx.runAfterCommit(func(context.Context) { s.PublishEvents(liveEvents...) })
+	tx.runAfterCommit(func() { s.PublishEvents(liveEvents...) })
 }
 
 // announceIssueChange stores the notifications for change, and publishes it to the issue's scope

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"wardwell/server/internal/domain"
@@ -57,6 +58,19 @@ func (s *Store) DeleteSession(ctx context.Context, caller domain.Caller) error {
 	})
 }
 
+// endAllSessions signs the account out on every device, and voids its pending sign-ins.
+func (s *Store) endAllSessions(ctx context.Context, tx *transaction, accountID uuid.UUID) error {
+	var batch pgx.Batch
+	batch.Queue(`UPDATE accounts SET push_id = '' WHERE id = $1`, accountID)
+	batch.Queue(`DELETE FROM sessions WHERE account_id = $1`, accountID)
+	batch.Queue(`DELETE FROM sign_in_codes WHERE account_id = $1`, accountID)
+	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
+		return fmt.Errorf("end sessions of account: %w", err)
+	}
+	s.announceAccountChange(tx, accountID)
+	return nil
+}
+
 // DeleteExpiredSessions deletes the sessions, sign-in requests and sign-in codes that have expired.
 func (s *Store) DeleteExpiredSessions(ctx context.Context) error {
 	now := s.Now()
@@ -66,7 +80,12 @@ func (s *Store) DeleteExpiredSessions(ctx context.Context) error {
 	if _, err := s.pool.Exec(ctx, `DELETE FROM sign_in_codes WHERE expires_at < $1`, now); err != nil {
 		return fmt.Errorf("delete expired sign-in codes: %w", err)
 	}
-	return deleteSessions(ctx, s.pool, "expires_at <= $1", now)
+	// Other writers lock an account before its sessions. A locked account waits for the next run.
+	const condition = `expires_at <= $1 AND account_id IN (
+		SELECT id FROM accounts WHERE id IN (SELECT account_id FROM sessions WHERE expires_at <= $1)
+		FOR NO KEY UPDATE SKIP LOCKED
+	)`
+	return deleteSessions(ctx, s.pool, condition, now)
 }
 
 // deleteSessions deletes the sessions that match the SQL condition and clears the push ids that

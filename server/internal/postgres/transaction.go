@@ -14,12 +14,10 @@ const commitTimeout = 30 * time.Second
 type transaction struct {
 	pgx.Tx
 
-	commitCallbacks []func(context.Context)
+	commitCallbacks []func()
 }
 
-// runAfterCommit registers callback. Its context outlives the request, since the write is durable
-// even if the client has disconnected.
-func (tx *transaction) runAfterCommit(callback func(ctx context.Context)) {
+func (tx *transaction) runAfterCommit(callback func()) {
 	tx.commitCallbacks = append(tx.commitCallbacks, callback)
 }
 
@@ -43,7 +41,7 @@ func (s *Store) runInTransaction(ctx context.Context, operation func(tx *transac
 		return fmt.Errorf("commit transaction: %w", err)
 	}
 	for _, callback := range tx.commitCallbacks {
-		callback(context.WithoutCancel(ctx))
+		callback()
 	}
 	return nil
 }
