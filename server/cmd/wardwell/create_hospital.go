@@ -15,17 +15,11 @@ func createHospital(ctx context.Context, arguments []string, environment map[str
 	flags.StringVar(&request.TimeZone, "time-zone", "", "IANA time zone, such as Europe/London (required)")
 	flags.StringVar(&request.AdminEmail, "admin-email", "", "e-mail address of the first admin (required)")
 	flags.StringVar(&request.AdminName, "admin-name", app.DefaultAdminName, "name of the first admin")
-	if err := flags.Parse(arguments); err != nil {
+	if err := parseFlags(flags, arguments); err != nil {
 		return err
 	}
-	if err := rejectArguments(flags.Args()); err != nil {
-		return err
-	}
-	config, err := app.LoadConfig[app.DatabaseConfig](environment)
-	if err != nil {
-		return err
-	}
-	store, err := app.OpenStore(ctx, config)
+
+	store, err := openStore(ctx, environment)
 	if err != nil {
 		return err
 	}

@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"errors"
+	"flag"
 	"fmt"
 	"log/slog"
 	"os"
@@ -18,9 +19,10 @@ const usage = `usage: wardwell COMMAND
 Commands:
   migrate          Apply the database migrations.
   create-hospital  Create a hospital and its first admin: --name --time-zone --admin-email
+  release-staff    Let staff records be claimed by e-mail address again: --issuer or --email
   serve            Run the API and the background jobs.
 
-Settings are read from environment variables; migrate and create-hospital need only DATABASE_URL`
+Settings are read from environment variables; every command but serve needs only DATABASE_URL`
 
 func main() {
 	os.Exit(app.RunProcess(runCommand))
@@ -35,6 +37,8 @@ func runCommand(ctx context.Context, arguments []string, environment map[string]
 		return runMigrations(ctx, flags, environment)
 	case "create-hospital":
 		return createHospital(ctx, flags, environment)
+	case "release-staff":
+		return releaseStaff(ctx, flags, environment)
 	case "serve":
 		return runServer(ctx, flags, environment)
 	case "help", "-h", "--help":
@@ -78,6 +82,21 @@ func runServer(ctx context.Context, arguments []string, environment map[string]s
 	}
 	defer listener.Close()
 	return app.Serve(ctx, listener, config.Config, app.Adapters{Mailer: mailer})
+}
+
+func openStore(ctx context.Context, environment map[string]string) (*postgres.Store, error) {
+	config, err := app.LoadConfig[app.DatabaseConfig](environment)
+	if err != nil {
+		return nil, err
+	}
+	return app.OpenStore(ctx, config)
+}
+
+func parseFlags(flags *flag.FlagSet, arguments []string) error {
+	if err := flags.Parse(arguments); err != nil {
+		return err
+	}
+	return rejectArguments(flags.Args())
 }
 
 func rejectArguments(arguments []string) error {

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"wardwell/server/internal/domain"
+	"wardwell/server/internal/notify/smtptest"
 	"wardwell/server/internal/postgrestest"
 )
 
@@ -20,7 +21,7 @@ func buildCreateHospitalArguments(overrides ...string) []string {
 	}, overrides...)
 }
 
-// buildServeEnvironment returns valid settings. The tests stop before the relay or provider is used.
+// buildServeEnvironment returns valid settings. The tests stop before the provider is used.
 func buildServeEnvironment(t *testing.T, databaseURL string) map[string]string {
 	t.Helper()
 	return map[string]string{
@@ -28,7 +29,7 @@ func buildServeEnvironment(t *testing.T, databaseURL string) map[string]string {
 		"LISTEN_ADDRESS":     "127.0.0.1:0",
 		"MEDIA_DIRECTORY":    t.TempDir(),
 		"SESSION_SECRET":     strings.Repeat("s", 32),
-		"SMTP_URL":           "smtp://relay.example",
+		"SMTP_URL":           smtptest.StartRelay(t).URL,
 		"MAIL_FROM":          "wardwell@stmarys.example",
 		"PUBLIC_URL":         "https://stmarys.example",
 		"OIDC_ISSUER_URL":    "https://issuer.example",
