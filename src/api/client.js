@@ -51,7 +51,7 @@ export function reportNetworkFailure(code = 'network_error') {
  * A response that does not match the contract came from a captive portal or a proxy, so it is a
  * network failure whatever its status.
  */
-export function parseResponse({ status, data, headers = {} }, { schema, token }) {
+function parseResponse({ status, data, headers = {} }, { schema, token }) {
   const isFailure = status >= 400;
   const bodySchema = isFailure ? errorSchema : schema;
   const parsed = bodySchema ? bodySchema.safeParse(data) : { success: status === 204 };
@@ -78,6 +78,12 @@ export function parseTextResponse({ status, body }, options) {
   return parseResponse({ status, data }, options);
 }
 
+/** Android reports an expired timeout as an ordinary network error, so `durationMs` counts too. */
+function getFailureCode(error, durationMs, timeoutMs = REQUEST_TIMEOUT_MS) {
+  const hasTimedOut = error.code === AxiosError.ETIMEDOUT || durationMs >= timeoutMs;
+  return hasTimedOut ? 'timeout' : 'network_error';
+}
+
 /**
  * Takes an axios request plus `schema`, `baseUrl` and `token`. Without `token`, the request belongs
  * to the current session and is aborted with it. `token: null` sends it anonymously.
@@ -88,6 +94,7 @@ export async function sendRequest({ schema, baseUrl, token, signal, headers, ...
       ? { token: session.token, signal: session.controller.signal }
       : { token, signal };
 
+  const startTime = Date.now();
   let response;
   try {
     response = await httpClient.request({
@@ -98,7 +105,7 @@ export async function sendRequest({ schema, baseUrl, token, signal, headers, ...
     });
   } catch (error) {
     if (scope.signal?.aborted) throw new ApiError('aborted');
-    throw reportNetworkFailure(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error');
+    throw reportNetworkFailure(getFailureCode(error, Date.now() - startTime, request.timeout));
   }
   return parseResponse(response, { schema, token: scope.token });
 }

@@ -70,6 +70,22 @@ it('rejects a slow request with timeout', async () => {
   await expect(getAccount()).rejects.toMatchObject({ code: 'timeout' });
 });
 
+it.each([
+  [14_999, 'network_error'],
+  [15_000, 'timeout'],
+])('rejects a connection error after %i ms with %s', async (durationMs, expectedCode) => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+  mockRawResponse('GET /me', () => {
+    clock.mockReturnValue(durationMs);
+    return Promise.reject(new Error('Network Error'));
+  });
+
+  const error = await getAccount().catch((reason) => reason);
+  clock.mockRestore();
+
+  expect(error.code).toBe(expectedCode);
+});
+
 it('reports an ended session with the token that was refused', async () => {
   mockFailure('GET /me', 'unauthenticated');
 

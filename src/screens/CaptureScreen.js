@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -31,6 +32,8 @@ export default function CaptureScreen({ navigation, route }) {
   const [previewArea, setPreviewArea] = useState(useWindowDimensions());
   const { cameraRef, startedAt, isCapturing, isRecording, hasFailed, markFailed, pressShutter } =
     useCameraCapture({ mode, onCapture: returnAsset });
+  // A recording can outlast the screen timeout, and locking the screen ends it.
+  useKeepAwake(route.key, { suppressDeactivateWarnings: true });
 
   function returnAsset(capturedAsset) {
     // Android also completes a recording that was abandoned by closing the screen.

@@ -3,6 +3,7 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { buildAuthHeaders } from '../api/client';
 import { FileMissingError } from './FileMissingError';
 import { clearImageCache } from './imageCache';
+import { keepScreenAwake } from './keepAwake';
 import { deleteIfExists, deleteTemporaryFiles } from './temporaryFiles';
 
 // The system may empty the cache directory at any time, so drafts use the document directory.
@@ -51,7 +52,7 @@ async function uploadFile({
   if (!file.exists) {
     throw new FileMissingError(fileName);
   }
-  const { status, body } = await file.upload(url, {
+  const upload = file.upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType,
@@ -62,6 +63,8 @@ async function uploadFile({
     signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
   });
+  // iOS suspends the app when the screen locks, and an interrupted upload starts from zero.
+  const { status, body } = await keepScreenAwake(fileName, upload);
   return { status, body };
 }
 

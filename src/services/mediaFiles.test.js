@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { File, fileContents, resetFileSystem, UploadType } from '../testing/fakeFileSystem';
 import { mediaFiles } from './mediaFiles';
@@ -107,6 +108,24 @@ describe('uploadFile', () => {
     options.onProgress({ bytesSent: 25, totalBytes: 100 });
 
     expect(onProgress).toHaveBeenCalledWith(0.25);
+  });
+
+  test('keeps the screen awake until the upload ends, even in failure', async () => {
+    File.prototype.upload.mockRejectedValueOnce(new Error('connection lost'));
+
+    const result = mediaFiles.uploadFile(upload);
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledWith(photo.fileName);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+    await expect(result).rejects.toThrow('connection lost');
+    expect(deactivateKeepAwake).toHaveBeenCalledWith(photo.fileName);
+  });
+
+  test('uploads although the screen cannot be kept awake', async () => {
+    activateKeepAwakeAsync.mockRejectedValueOnce(new Error('no current activity'));
+    File.prototype.upload.mockResolvedValueOnce({ status: 201, body: '{}' });
+
+    expect(await mediaFiles.uploadFile(upload)).toEqual({ status: 201, body: '{}' });
   });
 
   test('rejects with file_missing if the file is gone', async () => {

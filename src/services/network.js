@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createNetwork({ apiUrl }) {
   // By default NetInfo polls a third-party host. Failed API calls already reveal an outage.
@@ -6,7 +7,18 @@ export function createNetwork({ apiUrl }) {
 
   /** Calls `listener(isConnected)` now and on each change. An unknown state counts as connected. */
   function subscribe(listener) {
-    return NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    const removeNetInfoListener = NetInfo.addEventListener((state) =>
+      listener(state.isConnected !== false),
+    );
+    // iOS reports no change that happens while the app is in the background.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') NetInfo.refresh();
+    });
+
+    return () => {
+      removeNetInfoListener();
+      appStateSubscription.remove();
+    };
   }
 
   return { subscribe };

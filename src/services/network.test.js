@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { returnToForeground } from '../testing/appState';
 import { createNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -26,4 +27,17 @@ test.each([
   createNetwork({ apiUrl }).subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('reports a connection that returned while the app was in the background', async () => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementation((handleState) => {
+    handleState({ isConnected: false });
+    NetInfo.refresh.mockImplementation(() => handleState({ isConnected: true }));
+  });
+  createNetwork({ apiUrl }).subscribe(listener);
+
+  await returnToForeground();
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });

@@ -45,3 +45,9 @@ jest.mock('expo-video', () => {
 
   return { useVideoPlayer, VideoView: (props) => <View testID="video-view" {...props} /> };
 });
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+  useKeepAwake: jest.fn(),
+}));
