@@ -33,7 +33,9 @@ export function openDraftEditor({ kind, issueId, draftId }, { repository, queue,
   let submission = null;
 
   function getLatestDraft() {
-    const latest = repository.getDraft(draft.id) ?? draft;
+    // A submitted draft that has left the repository may have been delivered in the meantime.
+    const mayBeCommitted = draft.status !== 'composing';
+    const latest = repository.getDraft(draft.id) ?? { ...draft, mayBeCommitted };
     // A second open form may have submitted the record. This form must not overwrite that draft.
     const isSubmittedElsewhere = draft.status === 'composing' && latest.status !== 'composing';
     draft = isSubmittedElsewhere ? createDraft() : latest;

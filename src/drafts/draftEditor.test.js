@@ -194,6 +194,22 @@ describe('editing a failed draft', () => {
     expect(harness.listCommittedTexts()).toEqual(['First version', 'Second version']);
   });
 
+  it('keeps an edit to a draft that was delivered while its form was open', async () => {
+    const harness = await createDraftHarness();
+    harness.server.injectFault = () => 'lose_request';
+    await harness.submitReport({ attachments: await harness.storePhotos(1) });
+    harness.server.injectFault = () => undefined;
+    const draftId = harness.listDrafts()[0].id;
+    const editor = harness.service.openEditor({ ...REPORT, draftId });
+    await harness.service.retryDraft(draftId);
+
+    await editor.submitValues(buildReportValues({ description: 'Second version' }));
+
+    expect(harness.listDrafts()).toMatchObject([
+      { error: { code: 'already_sent' }, values: { description: 'Second version' } },
+    ]);
+  });
+
   it('keeps a photo added to a note that had arrived', async () => {
     const harness = await createDraftHarness();
     const issueId = createTestId();
