@@ -1,7 +1,7 @@
 import { setSessionToken } from '../api/client';
 import { loadDrafts } from '../drafts/draftRepository';
 import { startDraftStore } from './draftStore';
-import { watchIssueEvictions } from './issueCache';
+import { watchClosedLists, watchIssueEvictions } from './issueCache';
 import { startLiveUpdates } from './liveUpdates';
 import { createAreasQuery, createHospitalsQuery } from './queries';
 import { queryClient } from './queryClient';
@@ -48,6 +48,7 @@ export function createAccountRuntime({ token, account, services, confirmOnline, 
     stopFunctions.push(
       watchAccountChanges({ token, onError }),
       watchIssueEvictions(() => mediaFiles.evictImages().catch(onError)),
+      watchClosedLists(),
       startDraftStore({ accountId, token, drafts, mediaFiles, confirmOnline, onError }),
       startLiveUpdates({ fetchStream, token }),
     );

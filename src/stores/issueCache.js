@@ -1,5 +1,11 @@
 import { isConflictError } from '../api/ApiError';
-import { createIssueListQuery, createIssueQuery, flattenPages, queryKeys } from './queries';
+import {
+  createIssueListQuery,
+  createIssueQuery,
+  flattenPages,
+  queryKeys,
+  truncatePages,
+} from './queries';
 import { queryClient, refreshQueries } from './queryClient';
 
 function toListRow({ updates, media, canChangeCategory, ...row }) {
@@ -94,5 +100,14 @@ export function watchIssueEvictions(onEvicted) {
       replaceListedIssue(issueId, []);
       onEvicted();
     }
+  });
+}
+
+/** Truncates a list that no screen shows, because reopening it refetches every cached page. */
+export function watchClosedLists() {
+  return queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.getObserversCount() > 0) return;
+    const data = truncatePages(query.state.data);
+    if (data !== query.state.data) query.setState({ data });
   });
 }

@@ -58,6 +58,19 @@ it('refetches 3 times for 100 events in 2 seconds', async () => {
   expect(getRequests('GET /issues/{id}')).toEqual([]);
 });
 
+it('refetches 2 pages of a reopened list, however far it was scrolled', async () => {
+  await launchApp();
+  mockResponse('GET /issues', () => buildPage([buildIssue()], createTestId()));
+  const observer = await showIssueList();
+  for (let pageCount = 1; pageCount < 10; pageCount += 1) await observer.fetchNextPage();
+  observer.destroy();
+  await advanceTime(30_000);
+
+  await showIssueList();
+
+  expect(getRequests('GET /issues').slice(10)).toHaveLength(2);
+});
+
 it("does not miss an event that arrives during a list's first request", async () => {
   const { stream } = await launchApp();
   let resolveFirstRequest;

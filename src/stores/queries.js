@@ -15,6 +15,7 @@ import { refreshAccount, useSessionStore } from './sessionStore';
 
 // An issue turns overdue without an event, so what the server counts as overdue is polled.
 const OVERDUE_POLL_INTERVAL_MS = 60_000;
+const RETAINED_PAGE_COUNT = 2;
 
 /** Key prefixes. `issueViews` covers everything that is computed from many issues. */
 export const queryKeys = {
@@ -30,6 +31,15 @@ export const queryKeys = {
 
 export function flattenPages(data) {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Keeps the first pages of a paged list. Any other `data` is returned as it is. */
+export function truncatePages(data) {
+  if (!data?.pages || data.pages.length <= RETAINED_PAGE_COUNT) return data;
+  return {
+    pages: data.pages.slice(0, RETAINED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, RETAINED_PAGE_COUNT),
+  };
 }
 
 /** The default sharing compares by index, so one new row would replace every row after it. */

@@ -4,13 +4,12 @@ import { partialMatchKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { getAccountKey } from '../utils/accountStorage';
-import { queryKeys } from './queries';
+import { queryKeys, truncatePages } from './queries';
 import { queryClient } from './queryClient';
 
 // A new value discards stored caches. Change it when a query's key or data changes shape.
 const CACHE_VERSION = '1';
 const MAX_CACHE_BYTES = 900_000;
-const MAX_STORED_PAGE_COUNT = 2;
 
 const ESSENTIAL_KEYS = [queryKeys.issueCounts, queryKeys.hospitals, queryKeys.areaLists];
 
@@ -31,14 +30,6 @@ function compareQueries(left, right) {
   return (
     getPriority(right) - getPriority(left) || right.state.dataUpdatedAt - left.state.dataUpdatedAt
   );
-}
-
-function truncatePages(data) {
-  if (!data.pages) return data;
-  return {
-    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
-  };
 }
 
 /** A restored query shows its data, forgets a failed refetch, and refetches when shown. */
