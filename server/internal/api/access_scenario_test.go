@@ -7,12 +7,12 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/domain"
 	"wardwell/server/internal/postgrestest"
-
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 )
 
 // accessScenario is a hospital with a reassigned issue that has a photo.

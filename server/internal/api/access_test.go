@@ -6,12 +6,12 @@ import (
 	"slices"
 	"testing"
 
-	"wardwell/server/internal/api"
-	"wardwell/server/internal/apitest"
-
 	"github.com/go-chi/chi/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/api"
+	"wardwell/server/internal/apitest"
 )
 
 // expectedAccess holds the status that each route gives to a valid request from these callers:

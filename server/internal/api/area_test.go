@@ -5,12 +5,12 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func fetchAreaList(t *testing.T, client *apitest.Client, path string) []contract.Area {

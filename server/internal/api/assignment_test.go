@@ -4,13 +4,13 @@ import (
 	"net/http"
 	"testing"
 
-	"wardwell/server/internal/apitest"
-	"wardwell/server/internal/contract"
-	"wardwell/server/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/apitest"
+	"wardwell/server/internal/contract"
+	"wardwell/server/internal/domain"
 )
 
 func TestAssigneeMustBeEligible(t *testing.T) {

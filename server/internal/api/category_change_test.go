@@ -4,12 +4,12 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func TestCategoryChangeIsRecordedInTheTimeline(t *testing.T) {

@@ -4,10 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestUnusableRequestTargetGetsAJSONError(t *testing.T) {

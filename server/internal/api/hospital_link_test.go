@@ -4,12 +4,12 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 )
 
 func fetchHospitalIDs(t *testing.T, client *apitest.Client) []uuid.UUID {

@@ -4,11 +4,11 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestInboxListsReassignmentsThenNewIssuesOldestFirst(t *testing.T) {

@@ -5,13 +5,13 @@ import (
 	"slices"
 	"testing"
 
-	"wardwell/server/internal/apitest"
-	"wardwell/server/internal/contract"
-	"wardwell/server/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/apitest"
+	"wardwell/server/internal/contract"
+	"wardwell/server/internal/domain"
 )
 
 func TestMediaKeepTheOrderInWhichTheyWereAttached(t *testing.T) {

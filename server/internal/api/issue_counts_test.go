@@ -3,11 +3,11 @@ package api_test
 import (
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestCountsCoverTheCallersScope(t *testing.T) {

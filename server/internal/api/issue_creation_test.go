@@ -6,12 +6,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 )
 
 func TestReportCreatesANewIssue(t *testing.T) {

@@ -5,12 +5,12 @@ import (
 	"testing"
 	"time"
 
-	"wardwell/server/internal/apitest"
-	"wardwell/server/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/apitest"
+	"wardwell/server/internal/domain"
 )
 
 // createLaterIssue advances the clock first, so that the issue is the newest.

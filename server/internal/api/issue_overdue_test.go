@@ -5,10 +5,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 // assertOverdueAfter checks the issue, the filter and the count one second before the time limit

@@ -8,11 +8,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/api"
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestRequestLogHoldsTheRoutePatternAndNoRequestData(t *testing.T) {

@@ -4,11 +4,11 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/api"
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func newRateLimitedServer(t *testing.T) *apitest.Server {

@@ -5,11 +5,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func fetchStaffMembers(t *testing.T, client *apitest.Client, path string) []contract.StaffMember {

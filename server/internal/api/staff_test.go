@@ -5,12 +5,12 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
 	"wardwell/server/internal/apitest"
 	"wardwell/server/internal/contract"
 	"wardwell/server/internal/domain"
-
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 )
 
 func buildStaffBody(overrides jsonObject) jsonObject {

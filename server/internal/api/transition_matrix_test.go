@@ -6,11 +6,11 @@ import (
 	"strings"
 	"testing"
 
-	"wardwell/server/internal/apitest"
-	"wardwell/server/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/apitest"
+	"wardwell/server/internal/domain"
 )
 
 // matrixActions names the columns of expectedOutcomes.

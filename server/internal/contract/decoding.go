@@ -4,9 +4,9 @@ import (
 	"encoding/json"
 	"reflect"
 
-	"wardwell/server/internal/domain"
-
 	"github.com/google/uuid"
+
+	"wardwell/server/internal/domain"
 )
 
 // DecodeRequest parses body as the request struct T, trims its text and validates it. It decodes

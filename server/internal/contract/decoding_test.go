@@ -4,11 +4,11 @@ import (
 	"strings"
 	"testing"
 
-	"wardwell/server/internal/contract"
-	"wardwell/server/internal/domain"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/contract"
+	"wardwell/server/internal/domain"
 )
 
 func decodeAreaName(encodedName string) (string, error) {

@@ -8,13 +8,13 @@ import (
 	"strings"
 	"testing"
 
-	"wardwell/server/internal/apitest"
-	"wardwell/server/internal/contract"
-	"wardwell/server/internal/domain"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/apitest"
+	"wardwell/server/internal/contract"
+	"wardwell/server/internal/domain"
 )
 
 var requestTypes = []reflect.Type{

@@ -11,9 +11,9 @@ import (
 	"strconv"
 	"strings"
 
-	"wardwell/server/internal/domain"
-
 	"github.com/go-playground/validator/v10"
+
+	"wardwell/server/internal/domain"
 )
 
 // Violation is one field's breach of its schema.

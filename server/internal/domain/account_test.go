@@ -3,9 +3,9 @@ package domain_test
 import (
 	"testing"
 
-	"wardwell/server/internal/domain"
-
 	"github.com/stretchr/testify/assert"
+
+	"wardwell/server/internal/domain"
 )
 
 func TestFirstNameSkipsTitles(t *testing.T) {

@@ -4,11 +4,11 @@ import (
 	"testing"
 	"time"
 
-	"wardwell/server/internal/domain"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"wardwell/server/internal/domain"
 )
 
 var sampleCursor = domain.Cursor{
