@@ -321,7 +321,6 @@ paths:
       operationId: getIssueStatistics
       tags: [issues]
       summary: Summarises the last `days` calendar days in hospital time, today included (admin).
-      description: For a period with 1,000 reports or more, the figures may be up to 30 s old.
       parameters:
         - { name: days, in: query, schema: { type: integer, minimum: 1, maximum: 90, default: 7 } }
       responses:

@@ -34,8 +34,7 @@ type Dependencies struct {
 type server struct {
 	Dependencies
 
-	rateLimiter     rateLimiter
-	statisticsCache statisticsCache
+	rateLimiter rateLimiter
 }
 
 // A handler writes its response, or returns an error for writeError.

@@ -17,7 +17,7 @@ func (s *server) getIssueStatistics(w http.ResponseWriter, r *http.Request, call
 	if err := query.getError(); err != nil {
 		return err
 	}
-	statistics, err := s.statisticsCache.getStatistics(r.Context(), s.Store, caller.Account, dayCount)
+	statistics, err := s.Store.GetIssueStatistics(r.Context(), caller.Account, dayCount)
 	if err != nil {
 		return err
 	}

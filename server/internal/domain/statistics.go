@@ -24,15 +24,6 @@ type IssueStatistics struct {
 	Areas []AreaCount
 }
 
-// CountReports returns the number of issues reported in the period.
-func (s IssueStatistics) CountReports() int {
-	reportCount := 0
-	for _, day := range s.Days {
-		reportCount += day.ReportedCount
-	}
-	return reportCount
-}
-
 // DayCount is the number of issues reported and resolved on a calendar date.
 type DayCount struct {
 	Date          time.Time
