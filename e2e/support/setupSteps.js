@@ -30,9 +30,9 @@ export async function addAreaAndCaptureCode(page, name) {
 }
 
 /** `file` is a path, or the result of `createCsvFile`. */
-export async function chooseCsvFile(page, file, buttonName = /^(Choose|Change) .*file$/) {
+export async function chooseCsvFile(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
+  await getButton(page, /^(Choose|Change) .*file$/).click();
   await (await fileChooser).setFiles(file);
 }
 

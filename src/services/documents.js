@@ -8,6 +8,8 @@ import { buildAuthHeaders } from '../api/client';
 import { deleteIfExists, prepareShareFile } from './temporaryFiles';
 
 const A4_POINTS = { width: 595, height: 842 };
+// Android's web view otherwise applies the phone's font scale to the printed page.
+const PRINT_TEXT_ZOOM = 100;
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 /** Resolves to null if the picker is cancelled. `bytes` is null if `size` exceeds `maxBytes`. */
@@ -40,7 +42,7 @@ async function shareViewImage({ viewRef, fileName }) {
 
 async function printHtml({ html }) {
   try {
-    await printAsync({ html, ...A4_POINTS });
+    await printAsync({ html, ...A4_POINTS, textZoom: PRINT_TEXT_ZOOM });
   } catch (error) {
     if (error.code !== PRINT_CANCELLED_CODE) {
       throw error;
@@ -50,7 +52,7 @@ async function printHtml({ html }) {
 
 /** `width` and `height` are the page size in points. */
 async function sharePdf({ html, fileName, width = A4_POINTS.width, height = A4_POINTS.height }) {
-  const { uri } = await printToFileAsync({ html, width, height });
+  const { uri } = await printToFileAsync({ html, width, height, textZoom: PRINT_TEXT_ZOOM });
   const file = prepareShareFile(fileName);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -106,7 +106,12 @@ describe('sharing', () => {
   test('renders a PDF on A4 by default', async () => {
     await documents.sharePdf({ html: 'sign', fileName: 'signs.pdf' });
 
-    expect(printToFileAsync).toHaveBeenCalledWith({ html: 'sign', width: 595, height: 842 });
+    expect(printToFileAsync).toHaveBeenCalledWith({
+      html: 'sign',
+      width: 595,
+      height: 842,
+      textZoom: 100,
+    });
   });
 
   test('replaces an earlier PDF of the same name', async () => {

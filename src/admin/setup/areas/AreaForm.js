@@ -49,11 +49,7 @@ export default function AreaForm({ area, floors }) {
         maxCount={LIMITS.floorMaxLength}
         autoCapitalize="words"
         accessory={
-          <SuggestionPills
-            values={floors}
-            formatLabel={formatFloor}
-            onSelect={(floor) => form.setFieldValue('floor', floor)}
-          />
+          <SuggestionPills form={form} name="floor" values={floors} formatLabel={formatFloor} />
         }
       />
       {!area && <Notice icon="qr-code-outline" message={t('setup:areas.newCodeMessage')} />}

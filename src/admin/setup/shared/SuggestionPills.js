@@ -1,12 +1,28 @@
-import PhrasePills from '../../../components/PhrasePills';
+import { useSelector } from '@tanstack/react-form';
+
+import Pill from '../../../components/Pill';
+import PillRow from '../../../components/PillRow';
 
 const MAX_SUGGESTION_COUNT = 30;
 
-/** Offers the distinct `values` of other records, which keeps their spelling consistent. */
-export default function SuggestionPills({ values, formatLabel = String, onSelect }) {
-  const phrases = [...new Set(values.filter(Boolean))]
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map((text) => ({ text, label: formatLabel(text) }));
+/** Fills the field `name` with one of the `values` of other records, for consistent spelling. */
+export default function SuggestionPills({ form, name, values, formatLabel = String }) {
+  const fieldValue = useSelector(form.store, (state) => state.values[name]);
+  const suggestions = [...new Set(values.filter(Boolean))].slice(0, MAX_SUGGESTION_COUNT);
 
-  return phrases.length > 0 && <PhrasePills phrases={phrases} onSelect={onSelect} />;
+  if (suggestions.length === 0) {
+    return null;
+  }
+  return (
+    <PillRow>
+      {suggestions.map((suggestion) => (
+        <Pill
+          key={suggestion}
+          label={formatLabel(suggestion)}
+          selected={suggestion === fieldValue}
+          onPress={() => form.setFieldValue(name, suggestion)}
+        />
+      ))}
+    </PillRow>
+  );
 }

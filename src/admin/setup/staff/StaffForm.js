@@ -80,12 +80,7 @@ export default function StaffForm({ member, departments }) {
         label={t('setup:staff.department')}
         maxCount={LIMITS.departmentMaxLength}
         autoCapitalize="words"
-        accessory={
-          <SuggestionPills
-            values={departments}
-            onSelect={(department) => form.setFieldValue('department', department)}
-          />
-        }
+        accessory={<SuggestionPills form={form} name="department" values={departments} />}
       />
       {member?.active && (
         <DeactivateButton
