@@ -9,8 +9,8 @@ import SettingGroup from '../../../components/SettingGroup';
 import SettingRow from '../../../components/SettingRow';
 import { groupAreasByFloor } from '../../../utils/floorGroups';
 import { formatFloor } from '../../../utils/labels';
+import { createSection } from '../../../utils/listRows';
 import { matchesSearch } from '../../../utils/text';
-import { createSectionRows } from '../shared/createSectionRows';
 import AreaCard from './AreaCard';
 
 function buildRows(t, areas) {
@@ -18,9 +18,9 @@ function buildRows(t, areas) {
   const inactiveAreas = areas.filter((area) => !area.active);
   return [
     ...floorGroups.flatMap((group) =>
-      createSectionRows(group.label || t('setup:areas.noFloor'), group.areas),
+      createSection(group.label || t('setup:areas.noFloor'), group.areas),
     ),
-    ...createSectionRows(t('setup:areas.inactive'), inactiveAreas),
+    ...createSection(t('setup:areas.inactive'), inactiveAreas),
   ];
 }
 
@@ -43,7 +43,7 @@ export default function AreaList({ query, guide }) {
       onClearFilters={() => setSearchText('')}
       header={
         <>
-          {query.items.length > 0 && (
+          {query.data?.length !== 0 && (
             <SearchField
               value={searchText}
               onChangeText={setSearchText}

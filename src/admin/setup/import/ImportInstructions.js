@@ -14,7 +14,7 @@ import { buildCsvTemplate, IMPORT_COLUMNS } from './csvTemplates';
 
 const LIMIT_VALUES = {
   maxRows: LIMITS.importMaxRows,
-  maxMegabytes: LIMITS.importMaxBytes / 1024 ** 2,
+  maxMegabytes: LIMITS.importMaxMegabytes,
 };
 
 export default function ImportInstructions({ resource }) {
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   introduction: { gap: spacing.xs },
   column: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   columnName: { minWidth: 100 },
-  columnDescription: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingTop: 3 },
+  columnDescription: { flexGrow: 1, flexBasis: 130, paddingTop: 3 },
 });

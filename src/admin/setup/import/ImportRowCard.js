@@ -51,6 +51,6 @@ export default function ImportRowCard({ resource, row }) {
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, paddingVertical: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexBasis: 110 },
   message: { marginTop: spacing.xs },
 });

@@ -29,10 +29,10 @@ export const SIGN_STYLES = `
   .brand svg { width: 46px; height: 46px; }
 
   .area-code { flex: none; width: 410px; height: 410px; margin: 0 auto; }
-  .area { flex: 1; min-height: 0; padding: 0 24px; overflow: hidden; overflow-wrap: anywhere; }
-  .area h2 { font-size: 44px; font-weight: 800; }
-  .area p { margin-top: 4px; font-size: 22px; color: ${colors.body}; }
-  .area.compact h2 { font-size: 27px; }
+  .area { flex: 1; min-height: 0; padding: 3px 24px 0; overflow: hidden; overflow-wrap: anywhere; }
+  .area h2 { font-size: 38px; line-height: 44px; font-weight: 800; }
+  .area p { margin-top: 4px; font-size: 20px; color: ${colors.body}; }
+  .area.compact h2 { font-size: 27px; line-height: 35px; }
   .area.compact p { font-size: 17px; }
 
   footer { flex: none; display: flex; align-items: center; gap: 20px; padding: 0 28px 24px; }

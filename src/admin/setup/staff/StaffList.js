@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import QueryList from '../../../components/QueryList';
 import SearchField from '../../../components/SearchField';
+import { createSection } from '../../../utils/listRows';
 import { matchesSearch } from '../../../utils/text';
-import { createSectionRows } from '../shared/createSectionRows';
 import { getMemberChips } from './memberDetails';
 import StaffCard from './StaffCard';
 
@@ -32,13 +32,13 @@ export default function StaffList({ query, guide }) {
   return (
     <QueryList
       query={query}
-      items={[...activeMembers, ...createSectionRows(t('setup:staff.inactive'), inactiveMembers)]}
+      items={[...activeMembers, ...createSection(t('setup:staff.inactive'), inactiveMembers)]}
       renderItem={({ item }) => <StaffCard member={item} />}
       isFiltered={isFiltered}
       onClearFilters={() => setSearchText('')}
       header={
         <>
-          {query.items.length > 0 && (
+          {query.data?.length !== 0 && (
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
