@@ -59,6 +59,15 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ObjectExpression:has(> Property[key.name='flexBasis']):has(> Property[key.name='flexGrow']) > Property[key.name='flexShrink']",
+          message:
+            'Yoga ignores flexBasis on a sole child with flexGrow and flexShrink, so its row never wraps.',
+        },
+      ],
     },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

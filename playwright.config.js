@@ -1,6 +1,6 @@
 const { defineConfig } = require('@playwright/test');
 const { API_URL, APP_URL, USES_DEV_SERVERS } = require('./e2e/support/addresses');
-const { getDatabaseUrl } = require('./dev/runner/settings');
+const { getE2eDatabaseUrl } = require('./dev/runner/settings');
 
 const webServer = [
   {
@@ -11,7 +11,7 @@ const webServer = [
     timeout: 10 * 60_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
     env: {
-      DATABASE_URL: getDatabaseUrl(process.env, 'wardwell_e2e'),
+      DATABASE_URL: getE2eDatabaseUrl(process.env),
       LISTEN_ADDRESS: new URL(API_URL).host,
       PUBLIC_URL: API_URL,
       APP_REDIRECT_URIS: `${APP_URL}/auth`,

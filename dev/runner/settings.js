@@ -1,14 +1,17 @@
+const os = require('node:os');
+
 const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/wardwell_dev?sslmode=disable';
 const SERVER_PORT = 8080;
 const METRO_PORT = 8081;
 
-/** Returns DATABASE_URL or its default, with the database replaced if `databaseName` is given. */
-function getDatabaseUrl(environment, databaseName) {
-  const databaseUrl = environment.DATABASE_URL || DEFAULT_DATABASE_URL;
-  if (!databaseName) return databaseUrl;
+function getDatabaseUrl(environment) {
+  return environment.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
 
-  const url = new URL(databaseUrl);
-  url.pathname = `/${databaseName}`;
+/** The database is named after the role, because only its owner can drop it. */
+function getE2eDatabaseUrl(environment) {
+  const url = new URL(getDatabaseUrl(environment));
+  url.pathname = `/wardwell_e2e_${url.username || os.userInfo().username}`;
   return url.href;
 }
 
@@ -28,4 +31,4 @@ function createServerSettings(environment, hostAddress) {
   };
 }
 
-module.exports = { METRO_PORT, SERVER_PORT, createServerSettings, getDatabaseUrl };
+module.exports = { METRO_PORT, SERVER_PORT, createServerSettings, getE2eDatabaseUrl };

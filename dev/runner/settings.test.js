@@ -1,10 +1,10 @@
-const { createServerSettings, getDatabaseUrl } = require('./settings');
+const { createServerSettings, getE2eDatabaseUrl } = require('./settings');
 
 test('replaces only the database name of DATABASE_URL', () => {
   const environment = { DATABASE_URL: 'postgres://ada:secret@localhost:6000/main?sslmode=require' };
 
-  expect(getDatabaseUrl(environment, 'other')).toBe(
-    'postgres://ada:secret@localhost:6000/other?sslmode=require',
+  expect(getE2eDatabaseUrl(environment)).toBe(
+    'postgres://ada:secret@localhost:6000/wardwell_e2e_ada?sslmode=require',
   );
 });
 
