@@ -82,7 +82,7 @@ test("deleting an account cancels and erases the person's new report", async ({
 
   await confirmAccountAction(page, 'Delete account');
 
-  await expect(page.getByRole('status')).toContainText('Your account has been deleted.');
+  await expect(page.getByRole('status')).toContainText('Your account has been deleted');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
   const storedIssue = await callApi(hospital.admin, 'GET', `/issues/${issue.id}`);

@@ -14,7 +14,7 @@ const USUAL_TEXTS = {
 
 const VARIANTS = [
   { name: 'longest', locale: 'en-GB', texts: LONGEST_TEXTS, finishLabel: 'Mark work done' },
-  { name: 'es', locale: 'es-ES', texts: USUAL_TEXTS, finishLabel: 'Marcar como hecho' },
+  { name: 'es', locale: 'es-ES', texts: USUAL_TEXTS, finishLabel: 'Terminar' },
   { name: 'hi', locale: 'hi-IN', texts: USUAL_TEXTS, finishLabel: 'काम पूरा हुआ' },
 ];
 

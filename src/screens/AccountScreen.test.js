@@ -107,7 +107,7 @@ describe('account deletion', () => {
     pressButton('Delete account');
     pressButton('Delete account');
 
-    await screen.findByText('Your account has been deleted.');
+    await screen.findByText('Your account has been deleted');
     expect(session.eraseSession).toHaveBeenCalled();
   });
 

@@ -63,7 +63,7 @@ test('"Start work" starts the task', async () => {
 
   await pressButton('Start work');
 
-  expect(await screen.findByText('Work started on #1042.')).toBeOnTheScreen();
+  expect(await screen.findByText('Work started on #1042')).toBeOnTheScreen();
   expect(getTransitionBodies()).toMatchObject([{ action: 'start' }]);
 });
 
@@ -92,7 +92,7 @@ test('offline, only the status action is disabled', async () => {
 
   expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add update' })).toBeEnabled();
-  expect(screen.getByText(/The status can be changed when/)).toBeOnTheScreen();
+  expect(screen.getByText('Changing the status needs a connection.')).toBeOnTheScreen();
 });
 
 test('"Mark work done" waits for an unsent note', async () => {

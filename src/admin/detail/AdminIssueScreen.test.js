@@ -115,9 +115,7 @@ test('offline, the actions are disabled and say why', async () => {
   setTestOffline(true);
 
   expect(listEnabledActions()).toEqual([]);
-  expect(
-    screen.getByText('You are offline. The status can be changed when you are back online.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Changing the status needs a connection.')).toBeOnTheScreen();
 });
 
 test('a category correction sends the version that was shown when its sheet opened', async () => {

@@ -11,6 +11,7 @@ export default function ImportActionBar({ importFlow }) {
   const { fileName, preview, isChecking, isImporting, chooseFile, importFile } = importFlow;
   const writtenRowCount = preview ? preview.addedCount + preview.changedCount : 0;
   const canImport = writtenRowCount > 0 && preview.refusedCount === 0;
+  const chooseLabel = fileName ? t('setup:import.chooseAgain') : t('setup:import.chooseFile');
 
   return (
     <ActionBar hint={isOffline && t('common:offlineAction')}>
@@ -32,7 +33,7 @@ export default function ImportActionBar({ importFlow }) {
       ) : (
         <Button
           icon="document-attach"
-          label={t(fileName ? 'setup:import.chooseAgain' : 'setup:import.chooseFile')}
+          label={isChecking ? t('setup:import.checking') : chooseLabel}
           loading={isChecking}
           disabled={isOffline}
           onPress={chooseFile}
