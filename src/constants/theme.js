@@ -40,6 +40,8 @@ export const colors = {
 export const gradients = {
   brand: [colors.primaryPressed, colors.primary, colors.gradientEnd],
   primary: [colors.primaryPressed, colors.primary],
+  success: ['#065F46', colors.successText],
+  neutral: ['#334155', colors.body],
 };
 
 /** Fill and text colour pairs for chips, icon tiles and notices. Each has 4.5:1 contrast. */

@@ -46,6 +46,7 @@ test('a deactivated assignee is not said to be working', async () => {
   renderReport({ status: 'in_progress', needsReassignment: true });
 
   expect(await screen.findByText('We are finding someone else to help')).toBeOnTheScreen();
+  expect(screen.getByText('Next: someone is assigned')).toBeOnTheScreen();
 });
 
 test('a 403 shows "Not available."', async () => {
@@ -99,6 +100,6 @@ describe('Cancel report', () => {
     setTestOffline(true);
 
     expect(screen.getByRole('button', { name: 'Cancel report' })).toBeDisabled();
-    expect(screen.getByText(/The status can be changed when/)).toBeOnTheScreen();
+    expect(screen.getByText('Changing the status needs a connection.')).toBeOnTheScreen();
   });
 });

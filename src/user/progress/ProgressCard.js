@@ -2,21 +2,34 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Icon from '../../components/Icon';
 import Text from '../../components/Text';
-import { colors, gradients, radii, spacing } from '../../constants/theme';
+import { colors, gradients, radii, spacing, statusAppearance } from '../../constants/theme';
 import { useServerTime } from '../../hooks/useServerTime';
 import { describeProgress, PROGRESS_STATUSES } from './describeProgress';
+
+const FINAL_STATUS_GRADIENTS = {
+  resolved: gradients.success,
+  rejected: gradients.neutral,
+  cancelled: gradients.neutral,
+};
 
 export default function ProgressCard({ issue }) {
   const { t } = useTranslation();
   const { step, headline, detail, footnote } = describeProgress(t, issue, useServerTime());
+  const gradient = FINAL_STATUS_GRADIENTS[issue.status] ?? gradients.primary;
 
   return (
-    <LinearGradient colors={gradients.primary} start={[0, 0]} end={[1, 1]} style={styles.card}>
+    <LinearGradient colors={gradient} start={[0, 0]} end={[1, 1]} style={styles.card}>
       <Text variant="screenTitle" role="heading" color={colors.white}>
         {headline}
       </Text>
-      <Text color={colors.white}>{detail}</Text>
+      <View style={styles.status}>
+        <Icon name={statusAppearance[issue.status].icon} size={16} color={colors.white} />
+        <Text color={colors.white} style={styles.detail}>
+          {detail}
+        </Text>
+      </View>
       {step > 0 ? (
         <>
           <View style={styles.steps}>
@@ -44,6 +57,8 @@ export default function ProgressCard({ issue }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: 18, borderRadius: radii.card },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  detail: { flex: 1 },
   steps: { flexDirection: 'row', gap: 5, marginTop: spacing.md, marginBottom: spacing.xs },
   step: {
     flex: 1,

@@ -24,6 +24,8 @@ export function describeProgress(t, issue, now) {
       statusUpdate &&
         t('user:progress.age', { context: status, age: formatAge(statusUpdate.createdAt, now) }),
     ),
-    footnote: t(`user:progress.next.${status}`, { reason: issue.rejectReason }),
+    footnote: issue.needsReassignment
+      ? t('user:progress.next.new')
+      : t(`user:progress.next.${status}`, { reason: issue.rejectReason }),
   };
 }
