@@ -3,11 +3,15 @@ import { useEffect } from 'react';
 
 import { useAccount } from '../hooks/useAccount';
 import { useSessionStatus } from '../hooks/useSessionStatus';
+import LaunchScreen from '../screens/LaunchScreen';
 import SignInScreen from '../screens/SignInScreen';
 import NavigationRoot from './NavigationRoot';
 import { screenOptions, Stack } from './navigators';
 import SignedInNavigator from './SignedInNavigator';
 import { usePendingAreaLink } from './usePendingAreaLink';
+
+// A slower restore is waiting for the server, so the splash screen gives way to a spinner.
+const MAX_SPLASH_DURATION_MS = 1000;
 
 export default function RootNavigator() {
   const sessionStatus = useSessionStatus();
@@ -16,13 +20,12 @@ export default function RootNavigator() {
   const isRestoring = sessionStatus === 'restoring';
 
   useEffect(() => {
-    if (!isRestoring) {
-      hideSplashScreen();
-    }
+    const timeoutId = setTimeout(hideSplashScreen, isRestoring ? MAX_SPLASH_DURATION_MS : 0);
+    return () => clearTimeout(timeoutId);
   }, [isRestoring]);
 
   if (isRestoring) {
-    return null;
+    return <LaunchScreen />;
   }
   if (sessionStatus === 'signedOut') {
     return (
