@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../constants/theme';
+import { sizes, spacing } from '../constants/theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -43,11 +43,11 @@ export default function BackHeader({ title, subtitle, onBack, children }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 10,
     // An icon button's touch target extends 2 points beyond its circle.
     paddingHorizontal: spacing.gutter - 2,
     paddingVertical: 7,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

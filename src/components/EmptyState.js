@@ -39,7 +39,13 @@ export default function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  state: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.card },
+  state: {
+    width: '100%',
+    maxWidth: 322,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.card,
+  },
   // The bottom padding lifts the content to the optical centre.
   fullHeight: { flexGrow: 1, justifyContent: 'center', paddingBottom: 48 },
   outerCircle: {

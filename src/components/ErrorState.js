@@ -20,7 +20,7 @@ function describeError(t, error) {
       };
     default:
       return {
-        icon: 'alert-circle-outline',
+        icon: error?.code === 'timeout' ? 'time-outline' : 'alert-circle-outline',
         title: t('common:loadFailed'),
         message: getErrorMessage(t, error),
       };

@@ -30,6 +30,8 @@ export default function OptionSheet({
   const [searchText, setSearchText] = useState('');
   const [checkedValues, setCheckedValues] = useState(value);
   const [wasVisible, setWasVisible] = useState(visible);
+  // A list scrolls between the search field and Apply, so that both stay in view.
+  const isList = multiple || Boolean(searchPlaceholder);
 
   if (visible !== wasVisible) {
     setWasVisible(visible);
@@ -81,18 +83,17 @@ export default function OptionSheet({
       footer={
         multiple && <Button label={t('common:apply')} onPress={() => submitValue(checkedValues)} />
       }
-      listProps={searchPlaceholder ? createListProps() : undefined}
+      listProps={isList ? createListProps() : undefined}
       {...sheetProps}
     >
-      {searchPlaceholder ? (
+      {Boolean(searchPlaceholder) && (
         <SearchField
           value={searchText}
           onChangeText={setSearchText}
           placeholder={searchPlaceholder}
         />
-      ) : (
-        <View style={styles.options}>{options.map(renderOption)}</View>
       )}
+      {!isList && <View style={styles.options}>{options.map(renderOption)}</View>}
     </Sheet>
   );
 }

@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows } from '../constants/theme';
+import { useBottomBarLayout } from '../hooks/useBottomBar';
 import TabBarItem from './TabBarItem';
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
+  const handleLayout = useBottomBarLayout();
+
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!event.defaultPrevented) {
@@ -12,7 +15,11 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={handleLayout}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => (
         <TabBarItem
           key={route.key}

@@ -12,6 +12,7 @@ import Screen from '../components/Screen';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useBottomBarLayout } from '../hooks/useBottomBar';
 import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useSignIn } from '../hooks/useSignIn';
 import { languageNames } from '../locales';
@@ -30,6 +31,7 @@ export default function SignInScreen() {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWindowShort = useIsWindowShort();
+  const handleFooterLayout = useBottomBarLayout();
   const { signIn, signInState } = useSignIn();
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const isWaiting = signInState === 'waiting';
@@ -44,7 +46,10 @@ export default function SignInScreen() {
         <SignInHero compact={isWindowShort} />
         {hasRoomForSteps && <ReportingSteps compact={isWindowShort} />}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+      <View
+        onLayout={handleFooterLayout}
+        style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
+      >
         {hasNotice && (
           <Notice
             announce

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import PhrasePills from '../components/PhrasePills';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 
 /** `category` is undefined until the task has loaded. */
 function listPhraseKeys(action, category) {
@@ -13,9 +14,10 @@ function listPhraseKeys(action, category) {
 
 export default function UpdatePhrases({ action, category, onSelect }) {
   const { t } = useTranslation();
+  const isWindowShort = useIsWindowShort();
   const phrases = listPhraseKeys(action, category).flatMap((key) =>
     Object.values(t(key, { returnObjects: true })),
   );
 
-  return <PhrasePills wrap phrases={phrases} onSelect={onSelect} />;
+  return <PhrasePills wrap={!isWindowShort} phrases={phrases} onSelect={onSelect} />;
 }

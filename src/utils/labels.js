@@ -2,6 +2,14 @@ import i18n from '../locales';
 
 // Matches "2", "-1", "3B" and "B1", but not "Ground", "2nd" or "Floor 2".
 const FLOOR_CODE_PATTERN = /^[-A-Z]?\d+[A-Z]?$/i;
+// Longer text may not fit on one line of a narrow phone with large text.
+const MAX_UNBROKEN_LENGTH = 12;
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Keeps a short `text` on one line, so that "Bed 12" wraps as a whole. */
+export function preventLineBreaks(text) {
+  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
+}
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts) {
@@ -21,5 +29,5 @@ export function formatIssueNumber(issueNumber) {
 }
 
 export function formatIssueTitle({ areaName, roomLabel }) {
-  return joinDetails(areaName, roomLabel);
+  return joinDetails(areaName, roomLabel && preventLineBreaks(roomLabel));
 }

@@ -13,7 +13,8 @@ test.each([
 });
 
 test.each([
-  ['Bed 12', 'Ward 3 · Bed 12'],
+  ['Bed 12', 'Ward 3 · Bed\u00a012'],
+  ['Bed beside the window', 'Ward 3 · Bed beside the window'],
   [undefined, 'Ward 3'],
 ])('formatIssueTitle with roomLabel %s is "%s"', (roomLabel, expected) => {
   expect(formatIssueTitle({ areaName: 'Ward 3', roomLabel })).toBe(expected);

@@ -25,6 +25,6 @@ export default function RankingCard({ title, rows }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingTop: 13, paddingBottom: spacing.xs, overflow: 'hidden' },
+  card: { paddingHorizontal: 0, paddingTop: 13, paddingBottom: 10, overflow: 'hidden' },
   title: { paddingHorizontal: spacing.card },
 });

@@ -1,19 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { joinDetails } from '../../utils/labels';
 
-const LABEL_WIDTH = 114;
-const DIGIT_WIDTH = 10;
-
 export default function RankingRow({ label, detail, count, maxCount, color, onPress }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  // Equal label and count widths keep all the tracks of a card at one scale.
-  const digitCount = Math.max(t('admin:number', { value: maxCount }).length, 3);
 
   return (
     <Touchable
@@ -22,24 +16,18 @@ export default function RankingRow({ label, detail, count, maxCount, color, onPr
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.labels, { width: LABEL_WIDTH * fontScale }]}>
-        <Text variant="bodySmall" color={colors.text}>
+      <View style={styles.figures}>
+        <Text variant="bodySmall" color={colors.text} style={styles.label}>
           {label}
+          {Boolean(detail) && <Text variant="meta"> · {detail}</Text>}
         </Text>
-        {Boolean(detail) && <Text variant="meta">{detail}</Text>}
+        <Text variant="labelStrong">{t('admin:number', { value: count })}</Text>
       </View>
       <View style={styles.track}>
         <View
           style={[styles.bar, { width: `${(100 * count) / maxCount}%`, backgroundColor: color }]}
         />
       </View>
-      <Text
-        variant="labelStrong"
-        align="right"
-        style={{ minWidth: digitCount * DIGIT_WIDTH * fontScale }}
-      >
-        {t('admin:number', { value: count })}
-      </Text>
     </Touchable>
   );
 }
@@ -47,13 +35,12 @@ export default function RankingRow({ label, detail, count, maxCount, color, onPr
 const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    gap: 5,
     paddingHorizontal: spacing.card,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
-  labels: { flexShrink: 1 },
-  track: { flex: 1, height: 10, borderRadius: radii.pill, backgroundColor: colors.fill },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  label: { flex: 1 },
+  track: { height: 8, borderRadius: radii.pill, backgroundColor: colors.fill },
   bar: { height: '100%', borderRadius: radii.pill },
 });

@@ -6,16 +6,19 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import SheetBackground from './SheetBackground';
 import SheetHandle from './SheetHandle';
 
 export const CLOSE_DURATION_MS = 200;
 const TALL_SNAP_POINTS = ['84%'];
+const FULL_SNAP_POINTS = ['100%'];
 
 /** The backdrop and the sliding panel, with every way to close them. */
 export default function SheetFrame({ isOpen, isTall, label, swipeToClose, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const tallSnapPoints = useIsWindowShort() ? FULL_SNAP_POINTS : TALL_SNAP_POINTS;
   const sheetRef = useRef(null);
   // Runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
@@ -70,7 +73,7 @@ export default function SheetFrame({ isOpen, isTall, label, swipeToClose, onClos
         accessibilityRole={null}
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        snapPoints={isTall ? tallSnapPoints : undefined}
         enableDynamicSizing={!isTall}
         enablePanDownToClose={swipeToClose}
         topInset={insets.top + spacing.lg}

@@ -34,12 +34,12 @@ export default function TextField({
           trailingLabel={inlineLabel && label}
           {...inputProps}
         />
-        <FieldError message={error} />
-        {Boolean(hint || maxCount) && (
+        {Boolean(error || hint || maxCount) && (
           <View style={styles.footer}>
-            <Text variant="meta" style={styles.hint}>
-              {hint}
-            </Text>
+            <View style={styles.messages}>
+              <FieldError message={error} />
+              {Boolean(hint) && <Text variant="meta">{hint}</Text>}
+            </View>
             {Boolean(maxCount) && (
               <Text
                 variant="meta"
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   control: { gap: spacing.xs },
   footer: { flexDirection: 'row', gap: spacing.md },
-  hint: { flex: 1 },
+  messages: { flex: 1, gap: spacing.xs },
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatAge } from '../../utils/format';
-import { formatIssueNumber, joinDetails } from '../../utils/labels';
+import { formatIssueNumber, joinDetails, preventLineBreaks } from '../../utils/labels';
 import CategoryTile from '../CategoryTile';
 import Text from '../Text';
 
@@ -22,7 +22,7 @@ export default function CardHeading({ title, category, issueNumber, createdAt })
           {joinDetails(
             t(`issue:category.${category}`),
             issueNumber && formatIssueNumber(issueNumber),
-            formatAge(createdAt, now),
+            preventLineBreaks(formatAge(createdAt, now)),
           )}
         </Text>
       </View>
@@ -31,6 +31,6 @@ export default function CardHeading({ title, category, issueNumber, createdAt })
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  titles: { flex: 1, minHeight: sizes.tile, justifyContent: 'center' },
 });

@@ -25,7 +25,11 @@ export default function CameraUnavailable({ reason, actionLabel, onAction, onCho
           title={t(`user:camera.${reason}Title`)}
           message={t(`user:camera.${reason}Message`)}
         >
-          <Button label={actionLabel} onPress={onAction} />
+          <Button
+            icon={reason === 'failed' ? 'refresh' : undefined}
+            label={actionLabel}
+            onPress={onAction}
+          />
           <Button variant="outlined" label={t('user:scan.chooseArea')} onPress={onChooseArea} />
         </EmptyState>
       </ScrollContent>

@@ -12,6 +12,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useIsInBackground } from '../../hooks/useIsInBackground';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useUnfinishedReport } from '../../hooks/useUnfinishedReport';
 import UnfinishedReportNotice from '../UnfinishedReportNotice';
@@ -29,12 +30,14 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isWindowShort = useIsWindowShort();
+  const isOffline = useIsOffline();
   const unfinishedReport = useUnfinishedReport();
   const isInBackground = useIsInBackground();
   const { result, isChecking, handleBarcode, resetScanner, dismissResult } = useCodeScanner();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isCameraActive = isFocused && !isInBackground;
-  const hasRoomForHint = !isWindowShort || !unfinishedReport;
+  const hasNotice = isOffline || Boolean(unfinishedReport);
+  const hasRoomForHint = !(isWindowShort && hasNotice);
 
   // The torch must not come back on by itself in a dark ward.
   if (isTorchOn && !isCameraActive) {
@@ -78,7 +81,7 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
           <UnfinishedReportNotice style={styles.notice} />
         </View>
         {!(result && isWindowShort) && <Viewfinder isChecking={isChecking} />}
-        <View style={[styles.panel, styles.controls]}>
+        <View style={[styles.panel, styles.controls, result && styles.resultControls]}>
           {result ? (
             <ScanResultCard
               result={result}
@@ -98,7 +101,7 @@ export default function CodeScanner({ onChooseArea, onCameraError }) {
           )}
         </View>
       </ScrollView>
-      <View style={[styles.panel, styles.footer, isWindowShort && styles.shortFooter]}>
+      <View style={[styles.panel, styles.footer]}>
         <Button
           variant="translucent"
           icon={isWindowShort ? undefined : 'list'}
@@ -118,7 +121,7 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'center', gap: spacing.xs, paddingBottom: spacing.md },
   notice: { marginTop: spacing.xs },
   controls: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  resultControls: { justifyContent: 'flex-end' },
   torch: { alignSelf: 'center' },
-  footer: { paddingBottom: radii.sheet + spacing.xl },
-  shortFooter: { paddingBottom: radii.sheet + spacing.md },
+  footer: { paddingBottom: radii.sheet + spacing.card },
 });

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 const MIN_SIZE = 170;
 const MAX_SIZE = 262;
 // The height of the scanner's header, a result card, the footer and the tab bar together.
-const SURROUNDING_HEIGHT = 500;
+const SURROUNDING_HEIGHT = 520;
 
 // The paths are in a 100 × 100 view box.
 const SQUARE_PATH = 'M0 0H100V100H0Z';

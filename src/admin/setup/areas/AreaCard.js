@@ -18,7 +18,8 @@ function AreaCard({ area }) {
     <RecordCard
       label={t('setup:editLabel', { details: joinDetails(area.name, floorLabel) })}
       title={area.name}
-      subtitle={floorLabel}
+      // An active area is listed under its floor's heading.
+      subtitle={!area.active && floorLabel}
       isActive={area.active}
       onPress={() => navigation.navigate('AreaForm', { areaId: area.id })}
       control={

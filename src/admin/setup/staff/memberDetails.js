@@ -1,5 +1,5 @@
 import { categoryAppearance, tones } from '../../../constants/theme';
-import { joinDetails } from '../../../utils/labels';
+import { joinDetails, preventLineBreaks } from '../../../utils/labels';
 import { isActiveStaff } from './isActiveStaff';
 
 /** Returns the `Chip` props that show an admin's role or a staff member's skills. */
@@ -22,7 +22,7 @@ export function formatMemberDetails(t, member) {
   const showsTaskCount = openTaskCount > 0 || (hasSignedIn && isActiveStaff(member));
   return joinDetails(
     department,
-    showsTaskCount && t('admin:assign.openTasks', { count: openTaskCount }),
+    showsTaskCount && preventLineBreaks(t('admin:assign.openTasks', { count: openTaskCount })),
     !hasSignedIn && t('setup:staff.neverSignedIn'),
   );
 }
