@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, shadows, spacing } from '../constants/theme';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import ButtonRow from './ButtonRow';
 import Text from './Text';
 
 /** The bar of main actions at the bottom of a screen. `hint` says why they are disabled. */
 export default function ActionBar({ hint, children }) {
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={[styles.bar, { paddingBottom: bottomPadding }]}>
       {Boolean(hint) && (
         <Text variant="meta" align="center">
           {hint}

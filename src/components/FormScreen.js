@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
+import { useBottomPadding } from '../hooks/useBottomPadding';
 import ActionBar from './ActionBar';
 import BackHeader from './BackHeader';
 import Screen from './Screen';
@@ -12,25 +12,15 @@ import Screen from './Screen';
 const FIELD_FOOTER_HEIGHT = 56;
 
 /** A screen whose focused field and `actions` stay above the keyboard. */
-export default function FormScreen({
-  title,
-  subtitle,
-  headerActions,
-  actions,
-  actionHint,
-  scrollRef,
-  children,
-}) {
-  const insets = useSafeAreaInsets();
+export default function FormScreen({ title, subtitle, actions, actionHint, scrollRef, children }) {
+  const bottomPadding = useBottomPadding();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   // The keyboard covers the home indicator, so the bar's inset padding slides behind it.
-  const coveredPadding = Math.max(insets.bottom - spacing.md, 0);
+  const coveredPadding = bottomPadding - spacing.md;
 
   return (
     <Screen>
-      <BackHeader title={title} subtitle={subtitle}>
-        {headerActions}
-      </BackHeader>
+      <BackHeader title={title} subtitle={subtitle} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={actionBarHeight - coveredPadding + FIELD_FOOTER_HEIGHT}

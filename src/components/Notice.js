@@ -71,9 +71,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     borderRadius: radii.field,
   },
+  // With `flexShrink`, Yoga would ignore `flexBasis` and never wrap the action.
   content: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',

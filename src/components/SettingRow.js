@@ -12,10 +12,12 @@ export default function SettingRow({ icon, label, description, value, onPress, c
     <>
       {icon && <IconTile icon={icon} />}
       <View style={styles.labels}>
-        <Text variant="rowTitle">{label}</Text>
+        <View style={styles.titleRow}>
+          <Text variant="rowTitle">{label}</Text>
+          {Boolean(value) && <Text>{value}</Text>}
+        </View>
         {Boolean(description) && <Text variant="meta">{description}</Text>}
       </View>
-      {Boolean(value) && <Text style={styles.value}>{value}</Text>}
       {children}
     </>
   );
@@ -41,5 +43,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },
-  value: { maxWidth: '35%', textAlign: 'right' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -1,14 +1,14 @@
 import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import ButtonRow from '../ButtonRow';
 import Text from '../Text';
 
 function SheetContent({ title, subtitle, leading, footer, listProps, children }) {
-  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
 
   const topSection = (
     <View style={styles.topSection}>
@@ -29,7 +29,7 @@ function SheetContent({ title, subtitle, leading, footer, listProps, children })
     </View>
   );
   const bottomSection = (
-    <View style={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}>
+    <View style={{ paddingBottom: bottomPadding }}>
       {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
     </View>
   );

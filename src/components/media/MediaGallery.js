@@ -14,7 +14,7 @@ function getWideTileStyle(index, photoCount) {
  * Shows `media`: the files of an issue or update, or the attachments of a draft. Photos are
  * squares of `size`, or fill the row with `variant="wide"`.
  */
-export default function MediaGallery({ issueId, media, variant, size = 72, style }) {
+export default function MediaGallery({ issueId, media, variant, size = 72 }) {
   if (media.length === 0) {
     return null;
   }
@@ -24,7 +24,7 @@ export default function MediaGallery({ issueId, media, variant, size = 72, style
   const squareStyle = { width: size, height: size };
 
   return (
-    <View style={[styles.gallery, style]}>
+    <View testID="media-gallery" style={styles.gallery}>
       {photos.map((photo, index) => (
         <MediaThumbnail
           key={photo.id}
@@ -47,7 +47,8 @@ export default function MediaGallery({ issueId, media, variant, size = 72, style
 }
 
 const styles = StyleSheet.create({
-  gallery: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // In a wrapping row, Yoga gives a stretched child with an `aspectRatio` a height of 0.
+  gallery: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   fullRow: { width: '100%' },
   fullRowTile: { width: '100%', height: 152 },
   halfRowTile: { flexGrow: 1, flexBasis: '40%', height: 116 },

@@ -101,3 +101,9 @@ test('offers Retry for a video that fails to play', async () => {
 
   expect(screen.getByTestId('video-view').props.player).not.toBe(player);
 });
+
+test('does not stretch a video, which Yoga would collapse to a height of 0', async () => {
+  await renderGallery([video]);
+
+  expect(screen.getByTestId('media-gallery')).toHaveStyle({ alignItems: 'flex-start' });
+});
