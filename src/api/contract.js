@@ -2,6 +2,8 @@
 import * as fileLimits from './generated/limits';
 import * as schemas from './generated/schemas';
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 const issueFields = schemas.listIssues200Response.shape.items.element.shape;
 
 export const CATEGORIES = issueFields.category.options;
@@ -12,6 +14,9 @@ export const QR_TOKEN_PATTERN = schemas.createIssueBodyQrTokenRegExp;
 
 export const LIMITS = {
   ...fileLimits,
+  imageMaxMegabytes: fileLimits.imageMaxBytes / BYTES_PER_MEGABYTE,
+  videoMaxMegabytes: fileLimits.videoMaxBytes / BYTES_PER_MEGABYTE,
+  importMaxMegabytes: fileLimits.importMaxBytes / BYTES_PER_MEGABYTE,
   descriptionMinLength: schemas.createIssueBodyDescriptionMin,
   descriptionMaxLength: schemas.createIssueBodyDescriptionMax,
   roomLabelMaxLength: schemas.createIssueBodyRoomLabelMax,

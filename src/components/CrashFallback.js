@@ -16,7 +16,7 @@ import ScrollContent from './ScrollContent';
 export default function CrashFallback({ error, onRestart }) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
-  const title = t('notifications:crash.title');
+  const title = t('common:crash.title');
   useAnnouncement(title);
 
   useEffect(() => {
@@ -29,8 +29,8 @@ export default function CrashFallback({ error, onRestart }) {
     <SafeAreaView edges={['top']} style={styles.screen}>
       <StatusBar style="dark" />
       <ScrollContent>
-        <EmptyState icon="bandage-outline" title={title} message={t('notifications:crash.message')}>
-          <Button icon="refresh" label={t('notifications:crash.restart')} onPress={onRestart} />
+        <EmptyState icon="bandage-outline" title={title} message={t('common:crash.message')}>
+          <Button icon="refresh" label={t('common:crash.restart')} onPress={onRestart} />
         </EmptyState>
       </ScrollContent>
     </SafeAreaView>

@@ -21,7 +21,6 @@ export default function QueryList({
   query,
   items,
   renderItem,
-  keyExtractor = (item) => item.id,
   header,
   emptyState,
   isFiltered = false,
@@ -62,9 +61,7 @@ export default function QueryList({
     <FlashList
       data={items}
       renderItem={renderRow}
-      keyExtractor={(item, index) =>
-        item.isSectionRow ? `section:${item.label}` : keyExtractor(item, index)
-      }
+      keyExtractor={(item) => (item.isSectionRow ? `section:${item.label}` : item.id)}
       getItemType={(item) => (item.isSectionRow ? 'section' : 'item')}
       ListHeaderComponent={
         <>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../constants/theme';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 
-export default function ScrollContent({ onRefresh, contentStyle, ...scrollViewProps }) {
+export default function ScrollContent({ onRefresh, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
 
@@ -14,11 +14,7 @@ export default function ScrollContent({ onRefresh, contentStyle, ...scrollViewPr
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: insets.bottom + spacing.gutter },
-        contentStyle,
-      ]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
       {...scrollViewProps}
     />
   );

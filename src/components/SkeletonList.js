@@ -5,10 +5,12 @@ import Card from './Card';
 import Skeleton from './Skeleton';
 import SkeletonGroup from './SkeletonGroup';
 
-export default function SkeletonList({ count = 4 }) {
+const CARD_COUNT = 4;
+
+export default function SkeletonList() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <View style={styles.heading}>
             <Skeleton width={sizes.tile} height={sizes.tile} radius={radii.tile} />

@@ -10,6 +10,7 @@ import MediaScreenFrame from '../components/media/MediaScreenFrame';
 import { useAccount } from '../hooks/useAccount';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useConfirm } from '../hooks/useConfirm';
+import { useErrorSnackbar } from '../hooks/useErrorSnackbar';
 import { useIssue } from '../hooks/useIssue';
 import { useMediaRemoval } from '../hooks/useMediaRemoval';
 import { useSnackbar } from '../hooks/useSnackbar';
@@ -24,6 +25,7 @@ export default function MediaViewerScreen({ navigation, route }) {
   const mediaRemoval = useMediaRemoval();
   const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const [index, setIndex] = useState(initialIndex);
 
   // The issue's own list tells if an admin removes a file while it is open.
@@ -54,7 +56,7 @@ export default function MediaViewerScreen({ navigation, route }) {
           showSnackbar(t(`media:removed.${type}`));
           navigation.goBack();
         },
-        onError: (error) => showSnackbar(getErrorMessage(t, error), { variant: 'error' }),
+        onError: showError,
       },
     );
   }

@@ -7,15 +7,11 @@ import Screen from '../components/Screen';
 import TabHeader from '../components/TabHeader';
 import { useDrafts } from '../hooks/useDrafts';
 import { useIssueCounts } from '../hooks/useIssueCounts';
-import { createSectionRow } from '../utils/listRows';
+import { createSection } from '../utils/listRows';
 import AvailabilityPill from './list/AvailabilityPill';
 import TaskCard from './list/TaskCard';
 import UnsentUpdateCard from './list/UnsentUpdateCard';
 import { useTasks } from './list/useTasks';
-
-function createSection(label, rows, count = rows.length) {
-  return rows.length > 0 ? [createSectionRow(label, count), ...rows] : [];
-}
 
 function createDraftRows(t, drafts, groups) {
   const issues = Object.values(groups).flat();

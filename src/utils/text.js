@@ -5,14 +5,14 @@ function splitWords(text) {
   return text.split(/\s+/).filter(Boolean);
 }
 
-function normaliseForSearch(text) {
+function normalizeForSearch(text) {
   return text.normalize('NFD').replace(LATIN_ACCENT_PATTERN, '').toLowerCase();
 }
 
 /** Reports whether every word of `searchText` occurs in `fields`, ignoring case and accents. */
 export function matchesSearch(searchText, ...fields) {
-  const searchableText = normaliseForSearch(fields.join(' '));
-  return splitWords(normaliseForSearch(searchText)).every((word) => searchableText.includes(word));
+  const searchableText = normalizeForSearch(fields.join(' '));
+  return splitWords(normalizeForSearch(searchText)).every((word) => searchableText.includes(word));
 }
 
 /** Appends `phrase` to `text` unless `text` already contains it. */

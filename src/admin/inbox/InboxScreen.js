@@ -13,22 +13,25 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIssueCounts } from '../../hooks/useIssueCounts';
 import { useOpenIssue } from '../../hooks/useOpenIssue';
 import { joinDetails } from '../../utils/labels';
-import { createSectionRow } from '../../utils/listRows';
+import { createSection } from '../../utils/listRows';
 import AssignSheet from '../assign/AssignSheet';
 import { useSheetState } from '../shared/useSheetState';
 
 /** `totalCount` includes the issues of pages that have not loaded. */
-function createSection(label, issues, totalCount = 0) {
-  const count = Math.max(totalCount, issues.length);
-  return issues.length > 0 ? [createSectionRow(label, count), ...issues] : [];
+function createInboxSection(label, issues, totalCount = 0) {
+  return createSection(label, issues, Math.max(totalCount, issues.length));
 }
 
 function createRows(t, issues, counts) {
   const reassignmentIssues = issues.filter((issue) => issue.needsReassignment);
   const newIssues = issues.filter((issue) => issue.status === 'new');
   return [
-    ...createSection(t('issue:needsReassignment'), reassignmentIssues, counts?.needsReassignment),
-    ...createSection(t('admin:inbox.newSection'), newIssues, counts?.new),
+    ...createInboxSection(
+      t('issue:needsReassignment'),
+      reassignmentIssues,
+      counts?.needsReassignment,
+    ),
+    ...createInboxSection(t('admin:inbox.newSection'), newIssues, counts?.new),
   ];
 }
 

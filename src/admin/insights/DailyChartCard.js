@@ -13,7 +13,7 @@ import { sumCounts } from './figures';
 // A longer period leaves less than 3 points for each bar on a narrow phone.
 const MAX_BAR_DAY_COUNT = 31;
 
-function summariseDays(t, days) {
+function summarizeDays(t, days) {
   const peakDay = days.reduce((peak, day) => (day.reportedCount > peak.reportedCount ? day : peak));
   return t('admin:insights.chartSummary', {
     dayCount: days.length,
@@ -52,7 +52,7 @@ export default function DailyChartCard({ days }) {
       <DailyPlot
         days={days}
         isAveraged={isAveraged}
-        summary={summariseDays(t, days)}
+        summary={summarizeDays(t, days)}
         selectedIndex={selectedIndex}
         onSelectIndex={setSelectedIndex}
       />

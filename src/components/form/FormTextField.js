@@ -2,9 +2,9 @@ import { getFieldError } from '../../utils/fieldError';
 import TextField from './TextField';
 
 /** Binds a `TextField` to the field `name` of a TanStack form. Typing re-renders only this field. */
-export default function FormTextField({ form, name, validators, error, ...textFieldProps }) {
+export default function FormTextField({ form, name, error, ...textFieldProps }) {
   return (
-    <form.Field name={name} validators={validators}>
+    <form.Field name={name}>
       {(field) => (
         <TextField
           value={field.state.value}

@@ -2,23 +2,18 @@ import { useForm } from '@tanstack/react-form';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, TextInput } from 'react-native';
+import { z } from 'zod';
 
 import { renderWithProviders } from '../../testing/renderScreen';
 import FormTextField from './FormTextField';
 
-const noteValidators = { onChange: ({ value }) => (value === 'x' ? 'Too short.' : undefined) };
+const schema = z.object({ note: z.string().min(2, 'Too short.') });
 
 function TestForm({ onRoomRender = () => {} }) {
-  const form = useForm({ defaultValues: { note: '', room: '' } });
+  const form = useForm({ defaultValues: { note: '', room: '' }, validators: { onChange: schema } });
   return (
     <>
-      <FormTextField
-        form={form}
-        name="note"
-        label="Note"
-        maxCount={5}
-        validators={noteValidators}
-      />
+      <FormTextField form={form} name="note" label="Note" maxCount={5} />
       <Profiler id="room" onRender={onRoomRender}>
         <FormTextField form={form} name="room" label="Room" inlineLabel />
       </Profiler>

@@ -5,14 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import Button from '../Button';
 import Notice from '../Notice';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const PERMISSION_REFUSALS = ['cameraDenied', 'libraryDenied'];
-const LIMIT_VALUES = {
-  maxCount: LIMITS.photoMaxCount,
-  maxSeconds: LIMITS.videoMaxSeconds,
-  imageMegabytes: LIMITS.imageMaxBytes / BYTES_PER_MEGABYTE,
-  videoMegabytes: LIMITS.videoMaxBytes / BYTES_PER_MEGABYTE,
-};
 
 /** Says why a file was not attached. `refusal` is a key of `media:refusal`. */
 export default function RefusalNotice({ refusal }) {
@@ -21,7 +14,7 @@ export default function RefusalNotice({ refusal }) {
 
   return (
     <>
-      <Notice announce variant="warning" message={t(`media:refusal.${refusal}`, LIMIT_VALUES)} />
+      <Notice announce variant="warning" message={t(`media:refusal.${refusal}`, LIMITS)} />
       {PERMISSION_REFUSALS.includes(refusal) && (
         <Button
           compact

@@ -20,7 +20,7 @@ export default function ShutterButton({ mode, isRecording, disabled, onPress }) 
       {({ pressed }) => (
         <View
           style={[
-            styles.centre,
+            styles.center,
             mode === 'video' && styles.record,
             isRecording && styles.stop,
             pressed && styles.pressed,
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     borderColor: colors.white,
     borderRadius: radii.pill,
   },
-  centre: { width: 62, height: 62, borderRadius: radii.pill, backgroundColor: colors.white },
+  center: { width: 62, height: 62, borderRadius: radii.pill, backgroundColor: colors.white },
   record: { backgroundColor: colors.danger },
   stop: { width: 32, height: 32, borderRadius: radii.chip },
   pressed: { transform: [{ scale: 0.9 }] },
