@@ -68,8 +68,11 @@ func (c *retryingClient) sendRequest(ctx context.Context, request apiRequest) ([
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
 	for ; ctx.Err() == nil; time.Sleep(retryDelay) {
-		target := c.replicas[int(c.attemptCount.Add(1))%len(c.replicas)]
-		switch response, err := sendAttempt(ctx, target, request, bytes.NewReader(request.body)); {
+		serverURL := c.replicas[int(c.attemptCount.Add(1))%len(c.replicas)].getURL()
+		if serverURL == "" {
+			continue
+		}
+		switch response, err := sendAttempt(ctx, serverURL, request, bytes.NewReader(request.body)); {
 		case err != nil:
 			c.networkErrorCount.Add(1)
 		case response.Status == http.StatusServiceUnavailable:
@@ -83,8 +86,8 @@ func (c *retryingClient) sendRequest(ctx context.Context, request apiRequest) ([
 	return nil, fmt.Errorf("%s %s: %w", request.method, request.path, ctx.Err())
 }
 
-func sendAttempt(ctx context.Context, target *replica, request apiRequest, body io.Reader) (apitest.Response, error) {
-	httpRequest, err := http.NewRequestWithContext(ctx, request.method, target.getURL()+request.path, body)
+func sendAttempt(ctx context.Context, serverURL string, request apiRequest, body io.Reader) (apitest.Response, error) {
+	httpRequest, err := http.NewRequestWithContext(ctx, request.method, serverURL+request.path, body)
 	if err != nil {
 		return apitest.Response{}, err
 	}

@@ -130,6 +130,7 @@ func (r *replica) startProcess() {
 	r.url.Store(new("http://" + listenAddressPattern.FindStringSubmatch(logs.String())[1]))
 }
 
+// getURL returns "" while the process is killed, because another process may bind its port.
 func (r *replica) getURL() string {
 	return *r.url.Load()
 }
@@ -137,6 +138,7 @@ func (r *replica) getURL() string {
 // killProcess sends SIGKILL and waits for the exit.
 func (r *replica) killProcess() {
 	r.t.Helper()
+	r.url.Store(new(""))
 	require.NoError(r.t, r.process.Process.Kill())
 	require.EqualError(r.t, r.process.Wait(), "signal: killed")
 }

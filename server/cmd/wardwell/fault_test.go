@@ -93,9 +93,9 @@ func TestUploadInterruptedBySIGKILLSucceedsOnAnotherReplica(t *testing.T) {
 	upload := h.newUploadRequest(domain.RoleUser, mediaID, uuid.New())
 	stalledReader, stalledWriter := io.Pipe()
 	defer stalledWriter.Close()
-	firstHalf := bytes.NewReader(upload.body[:len(upload.body)/2])
+	stalledBody := io.MultiReader(bytes.NewReader(upload.body[:len(upload.body)/2]), stalledReader)
 	go func() {
-		_, _ = sendAttempt(t.Context(), faultyReplica, upload, io.MultiReader(firstHalf, stalledReader))
+		_, _ = sendAttempt(t.Context(), faultyReplica.getURL(), upload, stalledBody)
 	}()
 	postgrestest.WaitUntil(t, func() bool {
 		partialFiles, err := os.ReadDir(filepath.Join(d.settings["MEDIA_DIRECTORY"], "temporary"))
