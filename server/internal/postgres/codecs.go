@@ -29,6 +29,20 @@ func (c uuidCodec) PlanScan(typeMap *pgtype.Map, oid uint32, format int16, targe
 	return c.UUIDCodec.PlanScan(typeMap, oid, format, target)
 }
 
+func (c uuidCodec) PlanEncode(typeMap *pgtype.Map, oid uint32, format int16, value any) pgtype.EncodePlan {
+	if _, isUUID := value.(uuid.UUID); isUUID && format == pgtype.BinaryFormatCode {
+		return uuidEncodePlan{}
+	}
+	return c.UUIDCodec.PlanEncode(typeMap, oid, format, value)
+}
+
+type uuidEncodePlan struct{}
+
+func (uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
+	id := value.(uuid.UUID)
+	return append(buffer, id[:]...), nil
+}
+
 type uuidScanPlan struct{}
 
 // Scan reads NULL as uuid.Nil.

@@ -12,10 +12,12 @@ import (
 	"wardwell/server/internal/domain"
 )
 
-// The scan of recent issues reads this many rows for each row requested, and at least the minimum.
 const (
+	// The first scan of recent issues reads this many rows for each row requested, and at least the minimum.
 	recentRowsPerResult = 100
 	minRecentRowCount   = 5000
+	// longScanFactor is how many times further the second scan reaches.
+	longScanFactor = 16
 )
 
 var issueNumberPattern = regexp.MustCompile(`^(#?)\s*(\d{1,18})$`)
@@ -42,17 +44,25 @@ func (s *Store) searchIssues(
 	// This mode plans for the actual arguments instead of preparing a statement.
 	arguments := append([]any{pgx.QueryExecModeCacheDescribe}, conditions.arguments...)
 
-	recentIssues := fmt.Sprintf(`(SELECT * FROM issues WHERE %s ORDER BY %s LIMIT %d)`,
-		conditions, newestFirstOrder, max(rowCount*recentRowsPerResult, minRecentRowCount))
-	query := formatPageQuery(recentIssues, searchCondition, newestFirstOrder, rowCount)
-	issues, err := queryRows(ctx, s.pool, listIssueTargets, query, arguments...)
+	scanRecentIssues := func(recentRowCount int) ([]domain.Issue, error) {
+		recentIssues := fmt.Sprintf(`(SELECT * FROM issues WHERE %s ORDER BY %s LIMIT %d)`,
+			conditions, newestFirstOrder, recentRowCount)
+		query := formatPageQuery(recentIssues, searchCondition, newestFirstOrder, rowCount)
+		return queryRows(ctx, s.pool, listIssueTargets, query, arguments...)
+	}
+	recentRowCount := max(rowCount*recentRowsPerResult, minRecentRowCount)
+	issues, err := scanRecentIssues(recentRowCount)
+	// At this rate of matches, the long scan would fill the page twice over.
+	if err == nil && len(issues) < rowCount && len(issues)*longScanFactor >= 2*rowCount {
+		issues, err = scanRecentIssues(recentRowCount * longScanFactor)
+	}
 	if err != nil || len(issues) == rowCount {
 		return issues, err
 	}
 
 	// OFFSET 0 makes PostgreSQL plan the subquery without regard to the outer ORDER BY and LIMIT.
 	allMatches := fmt.Sprintf(`(SELECT * FROM issues WHERE %s AND %s OFFSET 0)`, conditions, searchCondition)
-	query = formatPageQuery(allMatches, "true", newestFirstOrder, rowCount)
+	query := formatPageQuery(allMatches, "true", newestFirstOrder, rowCount)
 	return queryRows(ctx, s.pool, listIssueTargets, query, arguments...)
 }
 
