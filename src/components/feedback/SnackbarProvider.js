@@ -2,8 +2,10 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing, statusAppearance } from '../../constants/theme';
+import { useBottomBarHeight } from '../../hooks/useBottomBar';
 import { useServices } from '../../hooks/useServices';
 import { SnackbarContext } from '../../hooks/useSnackbar';
 import Icon from '../Icon';
@@ -15,11 +17,9 @@ const variants = {
   info: { icon: 'information-circle', color: colors.primaryBorder, durationMs: 6000 },
 };
 
-// Clears the tab bar, an action bar with its hint, and the sign-in button.
-const BOTTOM_MARGIN = 122;
-
 export default function SnackbarProvider({ children }) {
   const { haptics } = useServices();
+  const bottomOffset = Math.max(useBottomBarHeight(), useSafeAreaInsets().bottom);
   const [snackbar, setSnackbar] = useState({ key: 0, isVisible: false, variant: 'success' });
   const { icon, color, durationMs } = variants[snackbar.variant];
 
@@ -47,6 +47,7 @@ export default function SnackbarProvider({ children }) {
           duration={durationMs}
           onDismiss={() => setSnackbar((current) => ({ ...current, isVisible: false }))}
           pointerEvents="none"
+          wrapperStyle={{ paddingBottom: bottomOffset }}
           style={styles.snackbar}
         >
           <View role="status" style={styles.content}>
@@ -65,7 +66,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   snackbar: {
     marginHorizontal: spacing.gutter,
-    marginBottom: BOTTOM_MARGIN,
+    marginBottom: spacing.md,
     borderRadius: radii.field,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 10 },
