@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   // With `flexShrink`, Yoga would ignore `flexBasis` and never wrap the action.
   content: {
     flexGrow: 1,
-    flexBasis: 220,
+    flexBasis: 174,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1 },
   action: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 14,

@@ -2,7 +2,7 @@ import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import ButtonRow from '../ButtonRow';
 import Text from '../Text';
@@ -48,10 +48,10 @@ function SheetContent({ title, subtitle, leading, footer, listProps, children })
       <BottomSheetFlatList
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
-        contentContainerStyle={styles.listContent}
+        contentContainerStyle={[styles.listContent, !footer && { paddingBottom: bottomPadding }]}
         {...listProps}
       />
-      {bottomSection}
+      {footer && <View style={styles.pinnedFooter}>{bottomSection}</View>}
     </View>
   );
 }
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   topSection: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: 10 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  listContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  listContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  pinnedFooter: { borderTopWidth: 1, borderTopColor: colors.fill },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: 10 },
 });
 

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   // In a wrapping row, Yoga gives a stretched child with an `aspectRatio` a height of 0.
   gallery: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
   fullRow: { width: '100%' },
-  fullRowTile: { width: '100%', height: 152 },
+  fullRowTile: { width: '100%', aspectRatio: 16 / 9 },
   halfRowTile: { flexGrow: 1, flexBasis: '40%', height: 116 },
 });
