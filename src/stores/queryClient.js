@@ -21,11 +21,17 @@ export const queryClient = new QueryClient({
 
 async function refreshQuery(query) {
   const filters = { predicate: (candidate) => candidate === query };
+  const wasFetching = query.state.fetchStatus === 'fetching';
   // A request in flight may have read the old state, and cancelling it could drop a next page.
-  if (query.state.fetchStatus === 'fetching') {
+  if (wasFetching) {
     await queryClient.refetchQueries(filters, { cancelRefetch: false });
   }
-  await queryClient.invalidateQueries(filters);
+  // Refetching straight after a timeout would hide Retry for a second timeout.
+  const hasJustTimedOut = wasFetching && query.state.error?.code === 'timeout';
+  await queryClient.invalidateQueries({
+    ...filters,
+    refetchType: hasJustTimedOut ? 'none' : 'active',
+  });
 }
 
 /** Marks the matching queries stale and refetches those on screen. Never rejects. */
