@@ -76,7 +76,7 @@ test('All Issues without issues', async ({ hospital, openPhone }) => {
 test('the next page of All Issues', async ({ openPhone }) => {
   const page = await openPhone(await createSeededAdminSession());
   await openAllIssues(page);
-  await getIssueCards(page).first().hover();
+  await expect(getIssueCards(page).first()).toBeVisible();
   const { failRequests } = await interceptRequests(page, '/issues');
 
   await scrollUntilInViewport(page, page.getByRole('progressbar', { name: 'Loading' }));

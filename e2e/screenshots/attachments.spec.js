@@ -12,9 +12,8 @@ async function openNewIssue(hospital, openPhone, options) {
   return openPhone(await hospital.addUser(), { url: `/area/${qrToken}`, ...options });
 }
 
-async function captureAround(locator, name) {
-  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(locator.page(), name);
+function captureAround(scrollTarget, name) {
+  return captureScreen(scrollTarget.page(), name, { scrollTarget });
 }
 
 test('photos: camera, limit and upload', async ({ hospital, openPhone, camera }) => {

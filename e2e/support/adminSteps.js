@@ -49,8 +49,10 @@ export async function selectCalendarDay(page, ageInDays) {
   await page.getByTestId(`react-native-paper-dates-day-${dayId}`).click();
 }
 
-/** Scrolls the list under the pointer, whose rows are mounted only near the viewport. */
+/** Scrolls the screen's list, whose rows are mounted only near the viewport. */
 export async function scrollUntilInViewport(page, locator) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     await expect(locator).toBeInViewport({ ratio: 1, timeout: 500 });
