@@ -22,7 +22,7 @@ import Viewfinder from './Viewfinder';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 // Leaves room for one notice, so that the viewfinder stays still when it appears.
-const HEADER_MIN_HEIGHT = 168;
+const HEADER_MIN_HEIGHT = 176;
 
 export default function CodeScanner({ onChooseArea, onCameraError }) {
   const { t } = useTranslation();
