@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import DataProvider from './components/DataProvider';
+import DoubleTapGuard from './components/DoubleTapGuard';
 import ErrorBoundary from './components/ErrorBoundary';
 import SnackbarProvider from './components/feedback/SnackbarProvider';
 import ThemeProvider from './components/ThemeProvider';
@@ -34,6 +35,7 @@ export default function App({ services }) {
           </ErrorBoundary>
         </SafeAreaProvider>
       </ServicesProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

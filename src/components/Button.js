@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+import { preventDoubleTap } from '../stores/tapStore';
 import { ButtonLayoutContext } from './ButtonLayoutContext';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -58,6 +59,7 @@ export default function Button({
   loading = false,
   disabled = false,
   disabledReason,
+  onPress,
   style,
   ...pressableProps
 }) {
@@ -72,6 +74,7 @@ export default function Button({
         aria-busy={loading}
         accessibilityHint={disabledReason || undefined}
         disabled={isDisabled || loading}
+        onPress={preventDoubleTap(onPress)}
         style={compact && styles.compactTarget}
         {...pressableProps}
       >

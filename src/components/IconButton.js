@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '../constants/theme';
+import { preventDoubleTap } from '../stores/tapStore';
 import Icon from './Icon';
 import Spinner from './Spinner';
 
@@ -15,6 +16,7 @@ const variants = {
   },
 };
 
+/** A `repeatable` button accepts taps in quick succession. */
 export default function IconButton({
   icon,
   label,
@@ -22,6 +24,8 @@ export default function IconButton({
   size = sizes.tile,
   loading = false,
   disabled = false,
+  repeatable = false,
+  onPress,
   style,
   ...pressableProps
 }) {
@@ -33,6 +37,7 @@ export default function IconButton({
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
+      onPress={repeatable ? onPress : preventDoubleTap(onPress)}
       style={[styles.target, disabled && styles.disabled, style]}
       {...pressableProps}
     >

@@ -1,14 +1,27 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, tones } from '../constants/theme';
+import { preventDoubleTap } from '../stores/tapStore';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Pill({ label, icon, trailingIcon, selected = false, ...pressableProps }) {
+export default function Pill({
+  label,
+  icon,
+  trailingIcon,
+  selected = false,
+  onPress,
+  ...pressableProps
+}) {
   const color = selected ? colors.white : tones.neutral.text;
 
   return (
-    <Pressable role="button" style={styles.target} {...pressableProps}>
+    <Pressable
+      role="button"
+      onPress={preventDoubleTap(onPress)}
+      style={styles.target}
+      {...pressableProps}
+    >
       {({ pressed }) => (
         <View
           style={[

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { preventDoubleTap } from '../../stores/tapStore';
 import Icon from '../Icon';
 import Text from '../Text';
 
@@ -10,7 +11,7 @@ export default function AddTile({ icon, label, size, disabled, onPress }) {
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={preventDoubleTap(onPress)}
       style={({ pressed }) => [
         styles.tile,
         { minWidth: size, minHeight: size },

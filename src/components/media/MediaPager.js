@@ -75,6 +75,7 @@ export default function MediaPager({ items, index, onIndexChange }) {
       <View style={styles.footer}>
         {hasSeveralPages && (
           <IconButton
+            repeatable
             icon="chevron-back"
             variant="translucent"
             label={t('media:viewer.previous')}
@@ -87,6 +88,7 @@ export default function MediaPager({ items, index, onIndexChange }) {
         </Text>
         {hasSeveralPages && (
           <IconButton
+            repeatable
             icon="chevron-forward"
             variant="translucent"
             label={t('media:viewer.next')}
