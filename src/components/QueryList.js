@@ -71,6 +71,7 @@ export default function QueryList({
       }
       ListFooterComponent={<>{renderFooter()}</>}
       ListFooterComponentStyle={styles.footer}
+      onStartReached={query.dropLaterPages}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
