@@ -56,6 +56,17 @@ describe('a registered code', () => {
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'NewIssue', params: { area } });
   });
 
+  test('is offered, not opened, on return from the New Issue that its link opened', async () => {
+    mockResponse(LOOKUP_ROUTE, area);
+    const { navigation } = renderScreen(<ScanScreen />);
+    await act(async () => navigation.navigate('NewIssue', { qrToken: TEST_QR_TOKEN }));
+    act(() => navigation.goBack());
+
+    await scanPayload();
+
+    expect(await screen.findByRole('button', { name: 'Report a problem here' })).toBeOnTheScreen();
+  });
+
   test('opens at once again after the app has been reopened', async () => {
     const { navigation } = await scanRegisteredCode();
     act(() => navigation.goBack());

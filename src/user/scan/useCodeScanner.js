@@ -1,5 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  NavigationContainerRefContext,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef, useState } from 'react';
 
 import { QR_TOKEN_PATTERN } from '../../api/contract';
 import { useAreaLookup } from '../../hooks/useAreaLookup';
@@ -17,14 +21,18 @@ const REFUSED_OUTCOMES = ['not_registered', 'other_hospital'];
  */
 export function useCodeScanner() {
   const navigation = useNavigation();
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  const isFocused = useIsFocused();
   const { haptics } = useServices();
   const { lookUpArea, isChecking } = useAreaLookup();
   const [result, setResult] = useState(null);
   const resultsByTokenRef = useRef(new Map());
   const isLookupPendingRef = useRef(false);
+  const openedTokenRef = useRef(null);
 
   const resetScanner = useCallback(() => {
     resultsByTokenRef.current.clear();
+    openedTokenRef.current = null;
     setResult(null);
   }, []);
 
@@ -48,6 +56,8 @@ export function useCodeScanner() {
     if (newResult.isRefused) {
       haptics.notifyError();
       setResult(newResult);
+    } else if (qrToken === openedTokenRef.current) {
+      setResult(newResult);
     } else {
       haptics.notifySuccess();
       navigation.navigate('NewIssue', newResult.location);
@@ -66,6 +76,13 @@ export function useCodeScanner() {
       handleNewToken(qrToken);
     }
   }
+
+  // An area link opens New Issue without a scan, and its code counts as repeated too.
+  useEffect(() => {
+    if (!isFocused) {
+      openedTokenRef.current = rootNavigation.getCurrentRoute().params?.qrToken;
+    }
+  }, [isFocused, rootNavigation]);
 
   // Opening the tab or the app starts a new scan, in which every code opens at once again.
   useEffect(() => navigation.addListener('tabPress', resetScanner), [navigation, resetScanner]);
