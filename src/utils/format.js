@@ -44,6 +44,14 @@ export function formatDuration(milliseconds) {
   return i18n.t('common:time.minutes', { count: Math.max(minuteCount, 1) });
 }
 
+/** Like `formatDuration`, but keeps the minutes of the second hour: "1 h" would hide half the time. */
+export function formatRemainingTime(milliseconds) {
+  const beyondHourMs = milliseconds - millisecondsInHour;
+  const hasMinutes = beyondHourMs >= millisecondsInMinute && beyondHourMs < millisecondsInHour;
+  const duration = formatDuration(milliseconds);
+  return hasMinutes ? `${duration} ${formatDuration(beyondHourMs)}` : duration;
+}
+
 export function formatAge(date, now) {
   const milliseconds = now - parseDate(date);
   if (milliseconds < millisecondsInMinute) {

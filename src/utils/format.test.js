@@ -1,5 +1,12 @@
 import i18n from '../locales';
-import { formatAge, formatDay, formatDayAndTime, formatDuration, formatWeekday } from './format';
+import {
+  formatAge,
+  formatDay,
+  formatDayAndTime,
+  formatDuration,
+  formatRemainingTime,
+  formatWeekday,
+} from './format';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -16,6 +23,15 @@ test.each([
   [72 * HOUR_MS, '3 days'],
 ])('formatDuration(%d) is "%s"', (milliseconds, expected) => {
   expect(formatDuration(milliseconds)).toBe(expected);
+});
+
+test.each([
+  [18 * MINUTE_MS, '18 min'],
+  [HOUR_MS, '1 h'],
+  [2 * HOUR_MS - 1, '1 h 59 min'],
+  [3 * HOUR_MS - 1, '2 h'],
+])('formatRemainingTime(%d) is "%s"', (milliseconds, expected) => {
+  expect(formatRemainingTime(milliseconds)).toBe(expected);
 });
 
 test.each([

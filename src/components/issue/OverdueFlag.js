@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, statusAppearance } from '../../constants/theme';
 import { useDueTime } from '../../hooks/useDueTime';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, formatRemainingTime } from '../../utils/format';
 import Chip from '../Chip';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -18,8 +18,8 @@ export default function OverdueFlag({ issue, overdueOnly = false }) {
   if (!dueTime || (overdueOnly && !dueTime.isOverdue)) {
     return null;
   }
-  const duration = formatDuration(dueTime.distanceMs);
   if (dueTime.isOverdue) {
+    const duration = formatDuration(dueTime.distanceMs);
     const { overdue } = statusAppearance;
     return <Chip label={t('issue:overdue', { duration })} icon={overdue.icon} tone={overdue} />;
   }
@@ -29,7 +29,7 @@ export default function OverdueFlag({ issue, overdueOnly = false }) {
     <View style={styles.row}>
       <Icon name="time-outline" size={15} color={color} />
       <Text variant="metaStrong" color={color} style={styles.label}>
-        {t('issue:dueIn', { duration })}
+        {t('issue:dueIn', { duration: formatRemainingTime(dueTime.distanceMs) })}
       </Text>
     </View>
   );
