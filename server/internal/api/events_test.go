@@ -93,6 +93,17 @@ func TestReassignmentIsLastEventForPreviousAssignee(t *testing.T) {
 	assert.Empty(t, stream.ReadPublishedEvents())
 }
 
+func TestAssigneeDeactivationReachesReporter(t *testing.T) {
+	server := apitest.NewServer(t)
+	openTask := server.CreateIssueInStatus(domain.StatusInProgress)
+	server.CreateIssueInStatus(domain.StatusResolved)
+	stream := server.OpenStream(server.Reporter)
+
+	server.SignIn(server.Admin).Patch("/staff/"+server.Staff.ID.String(), map[string]any{"active": false})
+
+	assert.Equal(t, buildIssueEvents(openTask), stream.ReadPublishedEvents())
+}
+
 func TestAreaEventReachesOnlyAdmins(t *testing.T) {
 	server := apitest.NewServer(t)
 	adminStream, staffStream := server.OpenStream(server.Admin), server.OpenStream(server.Staff)

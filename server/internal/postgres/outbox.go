@@ -72,7 +72,7 @@ func (s *Store) announceIssueEvent(tx *transaction, issue domain.Issue) {
 }
 
 // announceStaffChange queues the welcome e-mails for change, and publishes it to the hospital's
-// admins and to each updated account.
+// admins, to each updated account and to the reporters of their open tasks.
 func (s *Store) announceStaffChange(ctx context.Context, tx *transaction, change staffChange) error {
 	// Account events come first, because they end the streams that must not receive the staff event.
 	for _, account := range change.updated {
@@ -80,7 +80,34 @@ func (s *Store) announceStaffChange(ctx context.Context, tx *transaction, change
 	}
 	s.publishAfterCommit(tx, events.Event{Kind: events.KindStaff, AdminHospitalID: change.hospitalID})
 
+	if err := s.announceAssigneeChanges(ctx, tx, change.updated); err != nil {
+		return err
+	}
 	return s.enqueueWelcomeMail(ctx, tx, slices.Concat(change.created, change.readdressed))
+}
+
+// announceAssigneeChanges publishes each open task of assignees to its reporter, who sees the
+// assignee's first name and whether the task needs reassignment.
+func (s *Store) announceAssigneeChanges(ctx context.Context, tx *transaction, assignees []domain.Account) error {
+	if len(assignees) == 0 {
+		return nil
+	}
+	assigneeIDs := make([]uuid.UUID, len(assignees))
+	for index, assignee := range assignees {
+		assigneeIDs[index] = assignee.ID
+	}
+	listTargets := func(issue *domain.Issue) []any { return []any{&issue.ID, &issue.ReporterID} }
+	tasks, err := queryRows(ctx, tx, listTargets, `
+		SELECT id, reporter_id FROM issues
+		WHERE assignee_id = ANY($1) AND `+formatStatusCondition(domain.OpenTaskStatuses), assigneeIDs)
+	if err != nil {
+		return fmt.Errorf("select open tasks: %w", err)
+	}
+	for _, task := range tasks {
+		reporterIDs := []uuid.UUID{task.ReporterID}
+		s.publishAfterCommit(tx, events.Event{Kind: events.KindIssue, IssueID: task.ID, AccountIDs: reporterIDs})
+	}
+	return nil
 }
 
 // announceAreaChange publishes an area event to the hospital's admins.
