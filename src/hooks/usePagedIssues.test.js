@@ -4,10 +4,10 @@ import Button from '../components/Button';
 import Text from '../components/Text';
 import { createIssueListQuery } from '../stores/queries';
 import { refreshQueries } from '../stores/queryClient';
-import { pressButton } from '../testing/adminScreens';
 import { buildIssue, buildPage } from '../testing/factories';
 import { getRequests, mockResponse } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import { usePagedIssues } from './usePagedIssues';
 
 const LIST_ROUTE = 'GET /issues';

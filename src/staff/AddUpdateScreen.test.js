@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildDraft } from '../testing/factories';
+import { mockFailure, mockResponse } from '../testing/mockApi';
 import {
   getTransitionBodies,
   pressButton,
   simulateLiveRefresh,
   TRANSITION_ROUTE,
-} from '../testing/adminScreens';
-import { buildDraft } from '../testing/factories';
-import { mockFailure, mockResponse } from '../testing/mockApi';
+} from '../testing/screenSteps';
 import { buildTask, renderStaffScreen } from '../testing/staffScreens';
 import { setTestOffline } from '../testing/testSession';
 import AddUpdateScreen from './AddUpdateScreen';

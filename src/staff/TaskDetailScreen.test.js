@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getTransitionBodies, pressButton, TRANSITION_ROUTE } from '../testing/adminScreens';
 import { buildDraft, buildUpdate, createTestId } from '../testing/factories';
 import { mockFailure, mockResponse } from '../testing/mockApi';
+import { getTransitionBodies, pressButton, TRANSITION_ROUTE } from '../testing/screenSteps';
 import { buildTask, renderStaffScreen } from '../testing/staffScreens';
 import { setTestOffline } from '../testing/testSession';
 import TaskDetailScreen from './TaskDetailScreen';

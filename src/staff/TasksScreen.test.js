@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, TRANSITION_ROUTE } from '../testing/adminScreens';
 import { buildDraft, buildIssueCounts, buildPage } from '../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../testing/mockApi';
+import { pressButton, pressControl, TRANSITION_ROUTE } from '../testing/screenSteps';
 import { buildTask, renderStaffScreen } from '../testing/staffScreens';
 import { setTestOffline } from '../testing/testSession';
 import AddUpdateScreen from './AddUpdateScreen';

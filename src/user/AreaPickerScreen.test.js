@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../testing/adminScreens';
 import {
   buildAccount,
   buildArea,
@@ -10,6 +9,7 @@ import {
 } from '../testing/factories';
 import { getRequests, mockResponse } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import AreaPickerScreen from './AreaPickerScreen';
 
 const corridor = buildArea();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../testing/adminScreens';
 import { buildDraft, buildIssue, buildIssueCounts, buildPage } from '../testing/factories';
 import { mockNetworkFailure, mockResponse } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import MyIssuesScreen from './MyIssuesScreen';
 
 function renderMyIssues(issues, options) {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import Text from '../components/Text';
-import { pressButton, pressControl, simulateLiveRefresh } from '../testing/adminScreens';
 import { createFakeServices } from '../testing/createFakeServices';
 import {
   buildArea,
@@ -12,6 +11,7 @@ import {
 } from '../testing/factories';
 import { getRequests, mockFailure, mockNetworkFailure, mockResponse } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { pressButton, pressControl, simulateLiveRefresh } from '../testing/screenSteps';
 import AreaPickerScreen from './AreaPickerScreen';
 import NewIssueScreen from './NewIssueScreen';
 

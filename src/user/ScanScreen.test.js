@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { AppState } from 'react-native';
 
-import { pressButton } from '../testing/adminScreens';
 import { returnToForeground } from '../testing/appState';
 import { buildArea, TEST_QR_TOKEN } from '../testing/factories';
 import { getRequests, mockFailure, mockNetworkFailure, mockResponse } from '../testing/mockApi';
 import { renderScreen, TEST_ROUTE_NAME } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import { buildQrPayload } from '../utils/qrPayload';
 import ScanScreen from './ScanScreen';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getTransitionBodies, pressButton, TRANSITION_ROUTE } from '../testing/adminScreens';
 import { buildIssueDetail, buildUpdate, createTestId } from '../testing/factories';
 import { mockFailure, mockResponse } from '../testing/mockApi';
 import { renderScreen } from '../testing/renderScreen';
+import { getTransitionBodies, pressButton, TRANSITION_ROUTE } from '../testing/screenSteps';
 import { setTestOffline } from '../testing/testSession';
 import UserIssueScreen from './UserIssueScreen';
 

@@ -3,15 +3,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildAssignedIssue,
   buildChangedIssue,
-  getTransitionBodies,
-  pressButton,
-  pressControl,
   renderAdminScreen,
-  simulateLiveRefresh,
-  TRANSITION_ROUTE,
 } from '../../testing/adminScreens';
 import { buildIssueDetail, buildPage, buildStaffMember } from '../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../testing/mockApi';
+import {
+  getTransitionBodies,
+  pressButton,
+  pressControl,
+  simulateLiveRefresh,
+  TRANSITION_ROUTE,
+} from '../../testing/screenSteps';
 import AssignSheet from './AssignSheet';
 
 const issue = buildIssueDetail({ allowedActions: ['assign', 'reject'] });

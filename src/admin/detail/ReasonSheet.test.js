@@ -1,14 +1,9 @@
 import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
-import {
-  buildChangedIssue,
-  getTransitionBodies,
-  pressButton,
-  renderAdminScreen,
-  TRANSITION_ROUTE,
-} from '../../testing/adminScreens';
+import { buildChangedIssue, renderAdminScreen } from '../../testing/adminScreens';
 import { buildIssueDetail } from '../../testing/factories';
 import { mockFailure, mockResponse } from '../../testing/mockApi';
+import { getTransitionBodies, pressButton, TRANSITION_ROUTE } from '../../testing/screenSteps';
 import ReasonSheet from './ReasonSheet';
 
 const newIssue = buildIssueDetail({ allowedActions: ['assign', 'reject'] });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderAdminScreen } from '../../testing/adminScreens';
+import { renderAdminScreen } from '../../testing/adminScreens';
 import { buildIssue, buildIssueCounts, buildPage } from '../../testing/factories';
 import { mockFailure, mockResponse } from '../../testing/mockApi';
+import { pressButton } from '../../testing/screenSteps';
 import { setTestOffline } from '../../testing/testSession';
 import InboxScreen from './InboxScreen';
 

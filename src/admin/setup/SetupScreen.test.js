@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  pressButton,
-  pressControl,
-  renderAdminScreen,
-  simulateLiveRefresh,
-} from '../../testing/adminScreens';
+import { renderAdminScreen } from '../../testing/adminScreens';
 import { buildArea, buildPage, buildStaffMember } from '../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../testing/mockApi';
+import { pressButton, pressControl, simulateLiveRefresh } from '../../testing/screenSteps';
 import SetupScreen from './SetupScreen';
 
 const corridor = buildArea();

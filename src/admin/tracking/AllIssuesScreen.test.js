@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderAdminScreen } from '../../testing/adminScreens';
+import { renderAdminScreen } from '../../testing/adminScreens';
 import {
   buildArea,
   buildIssue,
@@ -9,6 +9,7 @@ import {
   buildStaffMember,
 } from '../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../testing/mockApi';
+import { pressButton, pressControl } from '../../testing/screenSteps';
 import { setTestOffline } from '../../testing/testSession';
 import AllIssuesScreen from './AllIssuesScreen';
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderAdminScreen, simulateLiveRefresh } from '../../../testing/adminScreens';
+import { renderAdminScreen } from '../../../testing/adminScreens';
 import { buildArea, buildPage } from '../../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../../testing/mockApi';
+import { pressButton, simulateLiveRefresh } from '../../../testing/screenSteps';
 import { setTestOffline } from '../../../testing/testSession';
 import AreaFormScreen from './AreaFormScreen';
 

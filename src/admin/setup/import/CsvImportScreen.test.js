@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderAdminScreen } from '../../../testing/adminScreens';
+import { renderAdminScreen } from '../../../testing/adminScreens';
 import { buildImportResult } from '../../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../../testing/mockApi';
+import { pressButton, pressControl } from '../../../testing/screenSteps';
 import CsvImportScreen from './CsvImportScreen';
 
 const IMPORT_ROUTE = 'POST /staff/import';

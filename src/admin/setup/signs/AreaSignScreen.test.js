@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { pressButton, renderAdminScreen } from '../../../testing/adminScreens';
+import { renderAdminScreen } from '../../../testing/adminScreens';
 import { buildArea, buildPage, TEST_QR_TOKEN } from '../../../testing/factories';
 import { mockResponse } from '../../../testing/mockApi';
+import { pressButton } from '../../../testing/screenSteps';
 import AreaSignScreen from './AreaSignScreen';
 
 function renderSign(areaFields) {

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderAdminScreen } from '../../../testing/adminScreens';
+import { renderAdminScreen } from '../../../testing/adminScreens';
 import { buildArea, buildPage, TEST_QR_TOKEN } from '../../../testing/factories';
 import { mockResponse } from '../../../testing/mockApi';
+import { pressButton, pressControl } from '../../../testing/screenSteps';
 import PrintSignsScreen from './PrintSignsScreen';
 
 const AREAS = [

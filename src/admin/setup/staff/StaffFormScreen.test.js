@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderAdminScreen } from '../../../testing/adminScreens';
+import { renderAdminScreen } from '../../../testing/adminScreens';
 import { buildAccount, buildPage, buildStaffMember } from '../../../testing/factories';
 import { getRequests, mockFailure, mockResponse } from '../../../testing/mockApi';
+import { pressButton, pressControl } from '../../../testing/screenSteps';
 import StaffFormScreen from './StaffFormScreen';
 
 const account = buildAccount({ role: 'admin' });
