@@ -56,7 +56,7 @@ test('a deactivated person’s task is reassigned from the Inbox', async ({
   await patchStaff(hospital, ben, { active: false });
   const page = await openPhone(hospital.admin);
 
-  await getButton(getIssueCards(page, 'Ben was deactivated'), 'Reassign').click();
+  await getButton(getIssueCards(page, 'Ben is no longer staff'), 'Reassign').click();
   await getButton(page, 'Assign to Maya').click();
 
   await expect(page.getByText('You are all caught up')).toBeVisible();

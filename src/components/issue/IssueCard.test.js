@@ -63,7 +63,7 @@ test('does not show a user that their report is overdue', () => {
 });
 
 test.each([
-  ['Ben', 'Ben was deactivated'],
+  ['Ben', 'Ben is no longer staff'],
   [undefined, 'Needs reassignment'],
 ])('explains a needed reassignment from the assignee %s', (assigneeFirstName, expected) => {
   renderCard('admin', { status: 'assigned', needsReassignment: true, assigneeFirstName });

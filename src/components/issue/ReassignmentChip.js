@@ -6,7 +6,7 @@ import Chip from '../Chip';
 export default function ReassignmentChip({ assigneeFirstName }) {
   const { t } = useTranslation();
   const label = assigneeFirstName
-    ? t('issue:assigneeDeactivated', { name: assigneeFirstName })
+    ? t('issue:assigneeNoLongerStaff', { name: assigneeFirstName })
     : t('issue:needsReassignment');
   return <Chip label={label} icon="swap-horizontal" tone={tones.warning} />;
 }
