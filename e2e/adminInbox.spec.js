@@ -1,12 +1,7 @@
-import {
-  getButton,
-  getIssueCards,
-  openAssignSheet,
-  openIssue,
-  patchStaff,
-} from './support/adminSteps';
+import { openAssignSheet, patchStaff } from './support/adminSteps';
 import { callApi } from './support/api';
 import { expect, test } from './support/adminFixtures';
+import { getButton, getIssueCards, openIssue } from './support/commonSteps';
 
 test('a report appears in the Inbox without a refresh', async ({ hospital, openPhone }) => {
   const page = await openPhone(hospital.admin);

@@ -1,15 +1,13 @@
 import fs from 'node:fs/promises';
+import { openAllIssues, selectCalendarDay, selectFilter } from './support/adminSteps';
+import { expect, test } from './support/adminFixtures';
 import {
   getButton,
   getIssueCards,
-  openAllIssues,
   openIssue,
   scrollUntilInViewport,
   SECONDS_PER_DAY,
-  selectCalendarDay,
-  selectFilter,
-} from './support/adminSteps';
-import { expect, test } from './support/adminFixtures';
+} from './support/commonSteps';
 
 const RECENT_NOISE = 'A door keeps banging.';
 const OLD_NOISE = 'The television is very loud.';

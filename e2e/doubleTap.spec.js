@@ -1,5 +1,5 @@
 import { openProfile } from './support/accountSteps';
-import { getButton } from './support/adminSteps';
+import { getButton } from './support/commonSteps';
 import { chooseFromLibrary } from './support/mediaSteps';
 import { expect, test } from './support/userFixtures';
 import { listIssues } from './support/userSteps';

@@ -1,6 +1,6 @@
 import { API_URL } from './support/addresses';
-import { getButton, getIssueCards, getVisibleText, openIssue } from './support/adminSteps';
 import { callApi } from './support/api';
+import { getButton, getIssueCards, getVisibleText, openIssue } from './support/commonSteps';
 import { chooseFromLibrary } from './support/mediaSteps';
 import { expect, test } from './support/userFixtures';
 import {

@@ -1,4 +1,5 @@
-import { getButton, openAllIssues, openIssue } from './support/adminSteps';
+import { openAllIssues } from './support/adminSteps';
+import { getButton, openIssue } from './support/commonSteps';
 import { chooseFromLibrary } from './support/mediaSteps';
 import { addAreaAndCaptureCode } from './support/setupSteps';
 import { expect, test } from './support/userFixtures';

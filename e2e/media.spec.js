@@ -1,5 +1,5 @@
-import { getButton, getVisibleText } from './support/adminSteps';
 import { callApi } from './support/api';
+import { getButton, getVisibleText } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import {
   arrangeIssueWithMedia,

@@ -1,5 +1,5 @@
-import { getVisibleText } from './support/adminSteps';
 import { callApi } from './support/api';
+import { getVisibleText } from './support/commonSteps';
 import { expect, test, waitForPushRegistration } from './support/fixtures';
 
 async function countUnacknowledged(account) {

@@ -1,4 +1,4 @@
-import { getButton, getVisibleText } from './support/adminSteps';
+import { getButton, getVisibleText } from './support/commonSteps';
 import { expect, test } from './support/userFixtures';
 import { fillReport, getHeading, listIssues } from './support/userSteps';
 

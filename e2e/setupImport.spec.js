@@ -1,4 +1,4 @@
-import { getButton } from './support/adminSteps';
+import { getButton } from './support/commonSteps';
 import { expect, getFilePath, test } from './support/fixtures';
 import {
   captureSharedFile,

@@ -1,5 +1,5 @@
 import { expect, test } from './support/adminFixtures';
-import { getButton, getIssueCards } from './support/adminSteps';
+import { getButton, getIssueCards } from './support/commonSteps';
 import { getRecordButton, getTextbox, listRecords, openSetup } from './support/setupSteps';
 import { createEmail } from './support/TestHospital';
 

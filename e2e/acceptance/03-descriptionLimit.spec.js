@@ -1,4 +1,4 @@
-import { getButton } from '../support/adminSteps';
+import { getButton } from '../support/commonSteps';
 import { expect, test } from '../support/userFixtures';
 import { getDescriptionField, listIssues } from '../support/userSteps';
 

@@ -1,4 +1,4 @@
-import { getButton } from '../support/adminSteps';
+import { getButton } from '../support/commonSteps';
 import { chooseFromLibrary } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';
 

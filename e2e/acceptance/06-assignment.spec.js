@@ -1,10 +1,5 @@
-import {
-  expectPush,
-  getButton,
-  getIssueCards,
-  openAssignSheet,
-  patchStaff,
-} from '../support/adminSteps';
+import { openAssignSheet, patchStaff } from '../support/adminSteps';
+import { expectPush, getButton, getIssueCards } from '../support/commonSteps';
 import { expect, test, waitForPushRegistration } from '../support/fixtures';
 
 test('the Assign sheet lists only active staff with the skill', async ({ hospital, openPhone }) => {

@@ -1,4 +1,4 @@
-import { getButton, openIssue } from '../support/adminSteps';
+import { getButton, openIssue } from '../support/commonSteps';
 import { chooseFromLibrary } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';
 import { getHeading, listIssues, openMyIssues, WITHOUT_BANNERS } from '../support/userSteps';

@@ -1,10 +1,5 @@
-import {
-  expectPush,
-  getButton,
-  getVisibleText,
-  openAllIssues,
-  openIssue,
-} from '../support/adminSteps';
+import { openAllIssues } from '../support/adminSteps';
+import { expectPush, getButton, getVisibleText, openIssue } from '../support/commonSteps';
 import { expect, test, waitForPushRegistration } from '../support/fixtures';
 
 test('sending back returns the issue to in progress and notifies the assignee', async ({

@@ -1,4 +1,4 @@
-import { getButton, getIssueCards } from '../support/adminSteps';
+import { getButton, getIssueCards } from '../support/commonSteps';
 import { chooseFromLibrary } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';
 import { fillReport, listIssues } from '../support/userSteps';

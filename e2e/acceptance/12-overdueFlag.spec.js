@@ -1,4 +1,5 @@
-import { getIssueCards, openAllIssues, SECONDS_PER_HOUR } from '../support/adminSteps';
+import { openAllIssues } from '../support/adminSteps';
+import { getIssueCards, SECONDS_PER_HOUR } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 
 test('All Issues flags a new issue only after 2 hours', async ({ hospital, openPhone }) => {

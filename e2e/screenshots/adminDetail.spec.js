@@ -1,7 +1,8 @@
 import { arrangeAdminScenario, interceptRequests } from '../support/adminScenario';
-import { closeSheet, getButton, openAllIssues, openIssue } from '../support/adminSteps';
+import { openAllIssues } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/adminFixtures';
+import { closeSheet, getButton, openIssue } from '../support/commonSteps';
 
 async function searchAndOpenIssue(page, issue) {
   await page.getByRole('searchbox').fill(`#${issue.issueNumber}`);

@@ -1,13 +1,8 @@
 import { arrangeAdminScenario, interceptRequests } from '../support/adminScenario';
-import {
-  closeSheet,
-  getButton,
-  getIssueCards,
-  openAssignSheet,
-  patchStaff,
-} from '../support/adminSteps';
+import { openAssignSheet, patchStaff } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/adminFixtures';
+import { closeSheet, getButton, getIssueCards } from '../support/commonSteps';
 
 test('Inbox and the Assign sheet', async ({ hospital, openPhone }) => {
   await arrangeAdminScenario(hospital);

@@ -1,7 +1,8 @@
 import { createSeededAdminSession, interceptRequests } from '../support/adminScenario';
-import { getButton, getIssueCards, openAllIssues } from '../support/adminSteps';
+import { openAllIssues } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/adminFixtures';
+import { getButton, getIssueCards } from '../support/commonSteps';
 
 test('Insights of the seeded hospital', async ({ openPhone }) => {
   const page = await openPhone(await createSeededAdminSession());

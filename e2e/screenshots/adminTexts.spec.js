@@ -2,15 +2,10 @@ import enTexts from '../../src/locales/en';
 import esTexts from '../../src/locales/es';
 import hiTexts from '../../src/locales/hi';
 import { arrangeAdminScenario, arrangeLongestTexts } from '../support/adminScenario';
-import {
-  closeSheet,
-  getButton,
-  getIssueCards,
-  openAllIssues,
-  openIssue,
-} from '../support/adminSteps';
+import { openAllIssues } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/adminFixtures';
+import { closeSheet, getButton, getIssueCards, openIssue } from '../support/commonSteps';
 
 async function captureMainScreens(page, { texts, issue, suffix }) {
   await expect(getIssueCards(page).first()).toBeVisible();

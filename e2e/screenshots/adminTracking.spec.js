@@ -3,17 +3,15 @@ import {
   createSeededAdminSession,
   interceptRequests,
 } from '../support/adminScenario';
+import { openAllIssues, selectCalendarDay, selectFilter } from '../support/adminSteps';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/adminFixtures';
 import {
   closeSheet,
   getButton,
   getIssueCards,
-  openAllIssues,
-  selectCalendarDay,
   scrollUntilInViewport,
-  selectFilter,
-} from '../support/adminSteps';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/adminFixtures';
+} from '../support/commonSteps';
 
 test('All Issues', async ({ hospital, openPhone }) => {
   await arrangeAdminScenario(hospital);

@@ -1,7 +1,7 @@
 import { openProfile } from '../support/accountSteps';
 import { interceptRequests } from '../support/adminScenario';
-import { getButton, getIssueCards } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getIssueCards } from '../support/commonSteps';
 import { LONGEST_TEXTS } from '../support/longestTexts';
 import { tapSystemNotification } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import { getButton } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { expect, getFilePath, test } from '../support/fixtures';
 import { chooseFromLibrary, tapSystemNotification } from '../support/mediaSteps';
 

@@ -1,5 +1,5 @@
-import { getButton, getVisibleText } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getVisibleText } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 import { arrangeIssueWithMedia, tapSystemNotification } from '../support/mediaSteps';
 

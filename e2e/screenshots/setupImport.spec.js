@@ -1,6 +1,6 @@
 import { interceptRequests } from '../support/adminScenario';
-import { getButton } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { expect, getFilePath, test } from '../support/fixtures';
 import { chooseCsvFile, createCsvFile, openSetup } from '../support/setupSteps';
 

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/adminFixtures';
 import { arrangeAdminScenario, interceptRequests } from '../support/adminScenario';
-import { getButton } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { getRecordButton, getTextbox, openSetup } from '../support/setupSteps';
 import { createEmail } from '../support/TestHospital';
 

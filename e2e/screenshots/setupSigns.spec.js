@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { getButton } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { expect, test } from '../support/fixtures';
 import { LONGEST_TEXTS } from '../support/longestTexts';
 import { printToPdf } from '../support/printedSigns';

@@ -1,6 +1,6 @@
 import { interceptRequests } from '../support/adminScenario';
-import { getButton, getIssueCards, openIssue } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getIssueCards, openIssue } from '../support/commonSteps';
 import { chooseFromLibrary, tapSystemNotification } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';
 import { arrangeReports } from '../support/userScenario';

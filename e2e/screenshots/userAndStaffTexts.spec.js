@@ -1,5 +1,5 @@
-import { getButton, getIssueCards, openIssue } from '../support/adminSteps';
 import { captureScreen } from '../support/captureScreen';
+import { getButton, getIssueCards, openIssue } from '../support/commonSteps';
 import { LONGEST_TEXTS } from '../support/longestTexts';
 import { expect, test } from '../support/userFixtures';
 import { WITHOUT_BANNERS } from '../support/userSteps';

@@ -1,6 +1,6 @@
-import { getButton } from '../support/adminSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { chooseFromLibrary } from '../support/mediaSteps';
 import { expect, test } from '../support/userFixtures';
 import { fillReport, getDescriptionField, openMyIssues } from '../support/userSteps';

@@ -1,9 +1,9 @@
 import QRCode from 'qrcode';
 import { buildQrPayload } from '../../src/utils/qrPayload';
 import { interceptRequests } from '../support/adminScenario';
-import { getButton } from '../support/adminSteps';
 import { callApi } from '../support/api';
 import { captureScreen } from '../support/captureScreen';
+import { getButton } from '../support/commonSteps';
 import { TestHospital } from '../support/TestHospital';
 import { expect, test } from '../support/userFixtures';
 import { arrangeReports } from '../support/userScenario';

@@ -1,4 +1,5 @@
-import { patchStaff, SECONDS_PER_HOUR } from './adminSteps';
+import { patchStaff } from './adminSteps';
+import { SECONDS_PER_HOUR } from './commonSteps';
 import { getFilePath } from './fixtures';
 import { LONGEST_TEXTS } from './longestTexts';
 import { createSession } from './TestHospital';

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { getButton } from './adminSteps';
+import { getButton } from './commonSteps';
 import { expect, getFilePath } from './fixtures';
 
 /** Taps Library and chooses `files`: names in e2e/files, or absolute paths. */

@@ -1,5 +1,5 @@
-import { getButton } from './adminSteps';
 import { callApi } from './api';
+import { getButton } from './commonSteps';
 import { expect } from './fixtures';
 
 /** `sectionName` is "Areas" or "Staff". */

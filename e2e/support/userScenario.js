@@ -1,4 +1,4 @@
-import { SECONDS_PER_HOUR } from './adminSteps';
+import { SECONDS_PER_HOUR } from './commonSteps';
 import { getFilePath } from './fixtures';
 
 // prettier-ignore

@@ -1,5 +1,5 @@
-import { getButton } from './adminSteps';
 import { callApi } from './api';
+import { getButton } from './commonSteps';
 
 /** Options of `openPhone` for a device without banners, which would cover the screen's header. */
 export const WITHOUT_BANNERS = { devSettings: { permissions: { notifications: 'denied' } } };
