@@ -10,9 +10,10 @@ import (
 )
 
 // needsReassignmentTemplate is domain.Issue.NeedsReassignment as SQL; %s is the hospital's id.
-var needsReassignmentTemplate = formatStatusCondition(domain.OpenTaskStatuses) + ` AND issues.assignee_id IN (
+// The array makes the planner look up those assignees' tasks instead of testing every open task.
+var needsReassignmentTemplate = formatStatusCondition(domain.OpenTaskStatuses) + ` AND issues.assignee_id = ANY (ARRAY(
 	SELECT assignees.id FROM accounts AS assignees
-	WHERE assignees.hospital_id = %s AND assignees.role <> 'user' AND NOT` + activeStaffCondition + `)`
+	WHERE assignees.hospital_id = %s AND assignees.role <> 'user' AND NOT` + activeStaffCondition + `))`
 
 // ListInbox returns one page of the admin's issues that need reassignment, followed by the new
 // issues. Each group is ordered oldest first.

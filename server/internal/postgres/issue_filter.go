@@ -81,19 +81,13 @@ func (c *issueConditions) String() string {
 }
 
 // formatStatusCondition writes statuses as literals, since a generic plan can use a partial index
-// only for constants.
+// only for constants. No text other than domain.Statuses can reach the SQL.
 func formatStatusCondition(statuses []domain.Status) string {
-	return "issues.status IN (" + formatLiterals(statuses, domain.Statuses) + ")"
-}
-
-// formatLiterals returns a list of SQL literals for the constants that occur in selected. No other
-// text can reach the SQL.
-func formatLiterals[T ~string](selected, constants []T) string {
 	var literals []string
-	for _, constant := range constants {
-		if slices.Contains(selected, constant) {
-			literals = append(literals, string(constant))
+	for _, status := range domain.Statuses {
+		if slices.Contains(statuses, status) {
+			literals = append(literals, string(status))
 		}
 	}
-	return "'" + strings.Join(literals, "', '") + "'"
+	return "issues.status IN ('" + strings.Join(literals, "', '") + "')"
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -23,21 +24,17 @@ func (s *Store) ListIssues(
 	if viewer.HospitalID == uuid.Nil {
 		return domain.IssuePage{}, nil
 	}
-	conditions := newScopeConditions(viewer)
-	conditions.addFilter(filter, viewer.HospitalTimeZone, s.Now())
-	if page.Cursor != nil {
-		conditions.addClause("(issues.created_at, issues.id) < (%s, %s)", page.Cursor.CreatedAt, page.Cursor.ID)
-	}
 
 	var issues []domain.Issue
 	var err error
 	switch rowCount := page.Limit + 1; {
 	case filter.Search != "":
+		conditions := s.newListConditions(viewer, filter, page.Cursor)
 		issues, err = s.searchIssues(ctx, viewer.HospitalID, conditions, filter.Search, rowCount)
 	case needsRangeMerge(viewer, filter):
-		query := formatRangeMergeQuery(conditions, filter, rowCount)
-		issues, err = queryRows(ctx, s.pool, listIssueTargets, query, conditions.arguments...)
+		issues, err = s.mergeIssueRanges(ctx, viewer, filter, page.Cursor, rowCount)
 	default:
+		conditions := s.newListConditions(viewer, filter, page.Cursor)
 		query := formatPageQuery("issues", conditions.String(), newestFirstOrder, rowCount)
 		issues, err = queryRows(ctx, s.pool, listIssueTargets, query, conditions.arguments...)
 	}
@@ -45,6 +42,17 @@ func (s *Store) ListIssues(
 		return domain.IssuePage{}, fmt.Errorf("select issues: %w", err)
 	}
 	return newIssuePage(issues, page.Limit), nil
+}
+
+func (s *Store) newListConditions(
+	viewer domain.Account, filter domain.IssueFilter, cursor *domain.Cursor,
+) *issueConditions {
+	conditions := newScopeConditions(viewer)
+	conditions.addFilter(filter, viewer.HospitalTimeZone, s.Now())
+	if cursor != nil {
+		conditions.addClause("(issues.created_at, issues.id) < (%s, %s)", cursor.CreatedAt, cursor.ID)
+	}
+	return conditions
 }
 
 // needsRangeMerge reports whether only status and category narrow a hospital's whole history.
@@ -57,26 +65,30 @@ func needsRangeMerge(viewer domain.Account, filter domain.IssueFilter) bool {
 	return filter.Category != "" || slices.ContainsFunc(filter.Statuses, domain.Status.IsFinal)
 }
 
-// formatRangeMergeQuery selects from the newest rowCount issues of each pair of status and category.
-// Each pair is one ordered range of issues_status_category_idx.
-func formatRangeMergeQuery(conditions *issueConditions, filter domain.IssueFilter, rowCount int) string {
-	statuses, categories := domain.Statuses, domain.Categories
-	if len(filter.Statuses) > 0 {
-		statuses = filter.Statuses
+// mergeIssueRanges returns the newest rowCount issues of the filter's pairs of status and category.
+// Each pair is one ordered range of issues_status_category_idx, which PostgreSQL reads only as far
+// as the merge needs.
+func (s *Store) mergeIssueRanges(
+	ctx context.Context, viewer domain.Account, filter domain.IssueFilter, cursor *domain.Cursor, rowCount int,
+) ([]domain.Issue, error) {
+	// With a list of statuses in its condition, the planner may read and sort a whole range.
+	sharedFilter := filter
+	sharedFilter.Statuses, sharedFilter.Category = nil, ""
+	conditions := s.newListConditions(viewer, sharedFilter, cursor)
+
+	const rangeTemplate = `(SELECT * FROM issues WHERE status = '%s' AND category = '%s' AND %s ORDER BY %s LIMIT %d)`
+	var ranges []string
+	for _, status := range domain.Statuses {
+		for _, category := range domain.Categories {
+			hasStatus := len(filter.Statuses) == 0 || slices.Contains(filter.Statuses, status)
+			hasCategory := filter.Category == "" || filter.Category == category
+			if hasStatus && hasCategory {
+				ranges = append(ranges, fmt.Sprintf(rangeTemplate, status, category, conditions, newestFirstOrder, rowCount))
+			}
+		}
 	}
-	if filter.Category != "" {
-		categories = []domain.Category{filter.Category}
-	}
-	ranges := fmt.Sprintf(`(
-		SELECT newest.*
-		FROM unnest(ARRAY[%s]) AS range_status, unnest(ARRAY[%s]) AS range_category, LATERAL (
-			SELECT * FROM issues
-			WHERE status = range_status AND category = range_category AND %s
-			ORDER BY %s LIMIT %d
-		) AS newest
-	)`, formatLiterals(statuses, domain.Statuses), formatLiterals(categories, domain.Categories),
-		conditions, newestFirstOrder, rowCount)
-	return formatPageQuery(ranges, "true", newestFirstOrder, rowCount)
+	query := formatPageQuery("("+strings.Join(ranges, " UNION ALL ")+")", "true", newestFirstOrder, rowCount)
+	return queryRows(ctx, s.pool, listIssueTargets, query, conditions.arguments...)
 }
 
 // formatPageQuery selects the first rowCount rows of source, a table expression with the columns of
