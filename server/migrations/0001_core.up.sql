@@ -114,7 +114,8 @@ CREATE TABLE issues (
 
 CREATE INDEX issues_hospital_idx ON issues (hospital_id, created_at, id)
     INCLUDE (category, area_id);
-CREATE INDEX issues_open_idx ON issues (hospital_id, created_at, id)
+-- With status and due_at, the Inbox and the overdue filter skip other open issues in the index.
+CREATE INDEX issues_open_idx ON issues (hospital_id, created_at, id, status, due_at)
     WHERE status IN ('new', 'assigned', 'in_progress', 'work_done');
 CREATE INDEX issues_status_category_idx ON issues (hospital_id, status, category, created_at, id);
 CREATE INDEX issues_reporter_idx ON issues (reporter_id, created_at, id);
