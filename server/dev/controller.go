@@ -26,7 +26,7 @@ type controller struct {
 }
 
 func (c *controller) createHospital(r *http.Request) (jsonObject, error) {
-	request := app.HospitalRequest{AdminName: app.DefaultAdminName}
+	request := app.HospitalRequest{AdminName: domain.DefaultAdminName}
 	if err := decodeControlBody(r, &request); err != nil {
 		return nil, err
 	}

@@ -6,6 +6,7 @@ import (
 	"log/slog"
 
 	"wardwell/server/internal/app"
+	"wardwell/server/internal/domain"
 )
 
 func createHospital(ctx context.Context, arguments []string, environment map[string]string) error {
@@ -14,7 +15,7 @@ func createHospital(ctx context.Context, arguments []string, environment map[str
 	flags.StringVar(&request.Name, "name", "", "name of the hospital (required)")
 	flags.StringVar(&request.TimeZone, "time-zone", "", "IANA time zone, such as Europe/London (required)")
 	flags.StringVar(&request.AdminEmail, "admin-email", "", "e-mail address of the first admin (required)")
-	flags.StringVar(&request.AdminName, "admin-name", app.DefaultAdminName, "name of the first admin")
+	flags.StringVar(&request.AdminName, "admin-name", domain.DefaultAdminName, "name of the first admin")
 	if err := parseFlags(flags, arguments); err != nil {
 		return err
 	}

@@ -13,9 +13,6 @@ import (
 	"wardwell/server/internal/postgres"
 )
 
-// DefaultAdminName names a first admin until someone edits the staff record.
-const DefaultAdminName = "Administrator"
-
 const maxHospitalNameLength = 80
 
 // HospitalRequest describes a new hospital and its first admin.

@@ -25,6 +25,9 @@ type StaffPatch struct {
 	Active      *bool
 }
 
+// DefaultAdminName names a hospital's first admin until their first sign-in supplies a name.
+const DefaultAdminName = "Administrator"
+
 // NewStaffRecord returns a record with a new id and the fields applied. By default it is an
 // active, available staff member without skills.
 func NewStaffRecord(hospitalID uuid.UUID, fields StaffPatch) Account {

@@ -1,8 +1,10 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -115,7 +117,11 @@ func (s *Store) supersedeUser(ctx context.Context, tx *transaction, userID, succ
 func (s *Store) claimRecord(
 	ctx context.Context, tx *transaction, identity domain.Identity, record domain.Account,
 ) error {
-	_, err := tx.Exec(ctx, `UPDATE accounts SET auth_subject = $2 WHERE id = $1`, record.ID, identity.AuthSubject())
+	if record.DisplayName == domain.DefaultAdminName {
+		record.DisplayName = cmp.Or(strings.TrimSpace(identity.Name), record.DisplayName)
+	}
+	_, err := tx.Exec(ctx, `UPDATE accounts SET auth_subject = $2, display_name = $3 WHERE id = $1`,
+		record.ID, identity.AuthSubject(), record.DisplayName)
 	if err != nil {
 		return fmt.Errorf("claim staff record: %w", err)
 	}

@@ -75,6 +75,15 @@ func TestStaffRecordKeepsItsIDAndNameAtEverySignIn(t *testing.T) {
 	}
 }
 
+func TestRecordWithDefaultAdminNameTakesTheProvidersName(t *testing.T) {
+	t.Parallel()
+	f := postgrestest.NewFixture(t)
+	fields := domain.StaffPatch{Email: &kimIdentity.Email, DisplayName: new(domain.DefaultAdminName)}
+	require.NoError(t, f.Store.CreateStaffMember(t.Context(), domain.NewStaffRecord(f.Hospital.ID, fields)))
+
+	assert.Equal(t, kimIdentity.Name, resolveAccount(t, f, kimIdentity).DisplayName)
+}
+
 func TestStaffRecordNeedsItsVerifiedEmailAddress(t *testing.T) {
 	t.Parallel()
 	testCases := map[string]struct {
