@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cameraHandle } from 'expo-camera';
 
-import { flushEffects, pressButton } from '../testing/asyncEvents';
+import { flushEffects } from '../testing/asyncEvents';
 import { renderScreen } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import CaptureScreen from './CaptureScreen';
 
 function renderCamera({ allowsVideo = true, isReady = true } = {}) {

@@ -2,10 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { flushEffects, pressButton } from '../testing/asyncEvents';
+import { flushEffects } from '../testing/asyncEvents';
 import { buildAccount, buildIssueDetail, buildMedia } from '../testing/factories';
 import { getRequests, mockFailure, mockNetworkFailure, mockResponse } from '../testing/mockApi';
 import { renderScreen, TEST_ROUTE_NAME } from '../testing/renderScreen';
+import { pressButton } from '../testing/screenSteps';
 import MediaViewerScreen from './MediaViewerScreen';
 
 const REMOVE_ROUTE = 'DELETE /media/{id}';

@@ -10,6 +10,9 @@ import InsightsScreen from './InsightsScreen';
 const STATISTICS_ROUTE = 'GET /issues/statistics';
 const statistics = buildStatistics();
 
+// The charts never clear their timeouts, so real ones would fire during a later test file.
+jest.useFakeTimers();
+
 function renderInsights(overrides) {
   mockResponse(STATISTICS_ROUTE, { ...statistics, ...overrides });
   renderAdminScreen(<InsightsScreen />, { screens: { FilteredIssues: FilteredIssuesScreen } });

@@ -4,8 +4,9 @@ import { Camera, cameraHandle } from 'expo-camera';
 import CaptureScreen from '../../screens/CaptureScreen';
 import { returnToForeground } from '../../testing/appState';
 import { buildAttachment } from '../../testing/factories';
-import { flushEffects, pressButton } from '../../testing/asyncEvents';
+import { flushEffects } from '../../testing/asyncEvents';
 import { renderScreen } from '../../testing/renderScreen';
+import { pressButton } from '../../testing/screenSteps';
 import AttachmentField from './AttachmentField';
 
 const fourPhotos = Array.from({ length: 4 }, () => buildAttachment());

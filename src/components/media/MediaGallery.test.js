@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushEffects, pressButton } from '../../testing/asyncEvents';
+import { flushEffects } from '../../testing/asyncEvents';
 import { buildAttachment, buildMedia } from '../../testing/factories';
 import { renderScreen } from '../../testing/renderScreen';
 import { setTestOffline } from '../../testing/testSession';
+import { pressButton } from '../../testing/screenSteps';
 import MediaGallery from './MediaGallery';
 
 const photos = [buildMedia(), buildMedia()];

@@ -2,11 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { subscribeToServerEvents } from '../../api/events';
 import { usePushPermissionStore } from '../../stores/pushPermissionStore';
-import { flushEffects, pressButton } from '../../testing/asyncEvents';
+import { flushEffects } from '../../testing/asyncEvents';
 import { createFakeServices } from '../../testing/createFakeServices';
 import { buildAccount, buildNotification } from '../../testing/factories';
 import { getRequests } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderScreen';
+import { pressButton } from '../../testing/screenSteps';
 import NotificationHost from './NotificationHost';
 
 jest.mock('../../api/events', () => ({ subscribeToServerEvents: jest.fn() }));
