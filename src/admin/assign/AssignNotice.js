@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import Notice from '../../components/Notice';
-import IssueChangeNotice from '../shared/IssueChangeNotice';
+import IssueChangeNotice from '../common/IssueChangeNotice';
 
 /** Shows the most important reason why the assignment cannot proceed, if there is one. */
 export default function AssignNotice({ changedIssue, removedCandidate, error }) {

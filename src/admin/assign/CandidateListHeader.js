@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import SectionLabel from '../../components/SectionLabel';
 import { colors, radii, spacing } from '../../constants/theme';
-import AssigneeRow from '../shared/AssigneeRow';
+import AssigneeRow from '../common/AssigneeRow';
 
 export default function CandidateListHeader({ issue, candidateCount }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIssue } from '../../hooks/useIssue';
 import { formatIssueNumber } from '../../utils/labels';
-import { useSheetTransition } from '../shared/useSheetTransition';
+import { useSheetTransition } from '../common/useSheetTransition';
 
 /**
  * Assigns the version of the issue that the admin has seen. A newer version is returned as

@@ -4,7 +4,7 @@ import Divider from '../../components/Divider';
 import IssueSummary from '../../components/issue/IssueSummary';
 import OverdueFlag from '../../components/issue/OverdueFlag';
 import StatusChip from '../../components/issue/StatusChip';
-import AssigneeRow from '../shared/AssigneeRow';
+import AssigneeRow from '../common/AssigneeRow';
 import { findComparedPhotos } from './comparedPhotos';
 import PhotoComparison from './PhotoComparison';
 

@@ -11,7 +11,7 @@ import { useCategoryChange } from '../../hooks/useCategoryChange';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { formatFloor, formatIssueNumber, formatIssueTitle, joinDetails } from '../../utils/labels';
-import CategorySheet from '../shared/CategorySheet';
+import CategorySheet from '../common/CategorySheet';
 
 /** The header button for the less common actions, with their sheets. */
 export default function IssueMenu({ issue, onSaved }) {

@@ -13,8 +13,8 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatIssueNumber, formatIssueTitle } from '../../utils/labels';
 import { appendPhrase } from '../../utils/text';
-import IssueChangeNotice from '../shared/IssueChangeNotice';
-import { useSheetTransition } from '../shared/useSheetTransition';
+import IssueChangeNotice from '../common/IssueChangeNotice';
+import { useSheetTransition } from '../common/useSheetTransition';
 import ReasonPhrases from './ReasonPhrases';
 
 /** Asks for the note that `action`, either `reject` or `send_back`, requires. */

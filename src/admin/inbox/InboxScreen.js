@@ -15,7 +15,7 @@ import { useOpenIssue } from '../../hooks/useOpenIssue';
 import { joinDetails } from '../../utils/labels';
 import { createSection } from '../../utils/listRows';
 import AssignSheet from '../assign/AssignSheet';
-import { useSheetState } from '../shared/useSheetState';
+import { useSheetState } from '../common/useSheetState';
 
 /** `totalCount` includes the issues of pages that have not loaded. */
 function createInboxSection(label, issues, totalCount = 0) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '../../constants/theme';
-import FigureTiles from '../shared/FigureTiles';
+import FigureTiles from '../common/FigureTiles';
 import { formatMedian, formatShare } from './figures';
 
 const ON_TIME_WARNING_THRESHOLD = 0.8;

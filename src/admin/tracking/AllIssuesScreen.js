@@ -10,7 +10,7 @@ import TabHeader from '../../components/TabHeader';
 import { useAccount } from '../../hooks/useAccount';
 import { useHospitalDate } from '../../hooks/useHospitalDate';
 import { useIssueCounts } from '../../hooks/useIssueCounts';
-import { useSheetState } from '../shared/useSheetState';
+import { useSheetState } from '../common/useSheetState';
 import CountTiles from './CountTiles';
 import ExportButton from './ExportButton';
 import FilterPills from './FilterPills';

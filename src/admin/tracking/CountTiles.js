@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { colors, statusAppearance } from '../../constants/theme';
-import FigureTiles from '../shared/FigureTiles';
+import FigureTiles from '../common/FigureTiles';
 import { hasExactStatuses, OPEN_STATUSES } from './issueFilters';
 
 const CLEARED_TILE_FILTERS = { status: [], overdue: false };

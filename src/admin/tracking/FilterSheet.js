@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import CategorySheet from '../shared/CategorySheet';
+import CategorySheet from '../common/CategorySheet';
 import AreaSheet from './AreaSheet';
 import AssigneeSheet from './AssigneeSheet';
 import PeriodSheet from './PeriodSheet';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import { useAreaSave } from '../../../hooks/useAreaSave';
 import { formatFloor, joinDetails } from '../../../utils/labels';
-import ReactivateButton from '../shared/ReactivateButton';
-import RecordCard from '../shared/RecordCard';
+import ReactivateButton from '../common/ReactivateButton';
+import RecordCard from '../common/RecordCard';
 
 function AreaCard({ area }) {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import FormTextField from '../../../components/form/FormTextField';
 import Notice from '../../../components/Notice';
 import { useAreaSave } from '../../../hooks/useAreaSave';
 import { formatFloor } from '../../../utils/labels';
-import DeactivateButton from '../shared/DeactivateButton';
-import InactiveNotice from '../shared/InactiveNotice';
-import RecordFormScreen from '../shared/RecordFormScreen';
-import SuggestionPills from '../shared/SuggestionPills';
-import { useRecordForm } from '../shared/useRecordForm';
+import DeactivateButton from '../common/DeactivateButton';
+import InactiveNotice from '../common/InactiveNotice';
+import RecordFormScreen from '../common/RecordFormScreen';
+import SuggestionPills from '../common/SuggestionPills';
+import { useRecordForm } from '../common/useRecordForm';
 
 /** Edits `area`, or adds an area if it is undefined. */
 export default function AreaForm({ area, floors }) {

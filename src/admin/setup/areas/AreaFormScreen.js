@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAreas } from '../../../hooks/useAreas';
 import { groupAreasByFloor } from '../../../utils/floorGroups';
-import RecordFallbackScreen from '../shared/RecordFallbackScreen';
+import RecordFallbackScreen from '../common/RecordFallbackScreen';
 import AreaForm from './AreaForm';
 
 export default function AreaFormScreen({ route }) {

@@ -9,7 +9,7 @@ import Divider from '../../../components/Divider';
 import Notice from '../../../components/Notice';
 import Text from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
-import { useDocumentAction } from '../shared/useDocumentAction';
+import { useDocumentAction } from '../common/useDocumentAction';
 import { buildCsvTemplate, IMPORT_COLUMNS } from './csvTemplates';
 
 const LIMIT_VALUES = {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Notice from '../../../components/Notice';
 import { colors, spacing } from '../../../constants/theme';
-import FigureTiles from '../../shared/FigureTiles';
+import FigureTiles from '../../common/FigureTiles';
 import ImportRowCard from './ImportRowCard';
 import { outcomeAppearance } from './outcomeAppearance';
 import { describePreview } from './previewMessages';

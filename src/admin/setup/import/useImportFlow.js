@@ -6,7 +6,7 @@ import { LIMITS } from '../../../api/contract';
 import { useCsvImport } from '../../../hooks/useCsvImport';
 import { useErrorSnackbar } from '../../../hooks/useErrorSnackbar';
 import { useSnackbar } from '../../../hooks/useSnackbar';
-import { useDocumentAction } from '../shared/useDocumentAction';
+import { useDocumentAction } from '../common/useDocumentAction';
 
 /** Picks a file, previews it with a dry run, and imports the same bytes. */
 export function useImportFlow(resource) {

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../hooks/useAccount';
-import { useDocumentAction } from '../shared/useDocumentAction';
+import { useDocumentAction } from '../common/useDocumentAction';
 import { getSignContent } from './signContent';
 import { buildSignsHtml } from './signHtml';
 

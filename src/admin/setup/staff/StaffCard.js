@@ -9,8 +9,8 @@ import Switch from '../../../components/Switch';
 import { useErrorSnackbar } from '../../../hooks/useErrorSnackbar';
 import { useStaffSave } from '../../../hooks/useStaffSave';
 import { joinDetails } from '../../../utils/labels';
-import ReactivateButton from '../shared/ReactivateButton';
-import RecordCard from '../shared/RecordCard';
+import ReactivateButton from '../common/ReactivateButton';
+import RecordCard from '../common/RecordCard';
 import { formatMemberDetails, getMemberChips } from './memberDetails';
 
 function StaffCard({ member }) {

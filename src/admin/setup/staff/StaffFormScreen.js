@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStaff } from '../../../hooks/useStaff';
-import RecordFallbackScreen from '../shared/RecordFallbackScreen';
+import RecordFallbackScreen from '../common/RecordFallbackScreen';
 import StaffForm from './StaffForm';
 
 export default function StaffFormScreen({ route }) {
