@@ -21,7 +21,10 @@ func (s *server) importAreas(w http.ResponseWriter, r *http.Request, caller doma
 }
 
 func (s *server) importStaff(w http.ResponseWriter, r *http.Request, caller domain.Caller) error {
-	return importRecords(w, r, caller.HospitalID, csvimport.ReadStaff, s.Store.ImportStaff)
+	readFile := func(content []byte) (csvimport.StaffFile, error) {
+		return csvimport.ReadStaff(content, caller.Locale)
+	}
+	return importRecords(w, r, caller.HospitalID, readFile, s.Store.ImportStaff)
 }
 
 // importRecords plans a preview and an import in the same way, so the two cannot disagree.

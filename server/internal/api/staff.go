@@ -40,6 +40,8 @@ func (s *server) createStaff(w http.ResponseWriter, r *http.Request, caller doma
 		Available:   request.Available,
 		Active:      request.Active,
 	})
+	// The welcome e-mail uses this locale. The app replaces it at the first sign-in.
+	record.Locale = caller.Locale
 	if err := s.Store.CreateStaffMember(r.Context(), record); err != nil {
 		return err
 	}

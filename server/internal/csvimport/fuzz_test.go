@@ -30,7 +30,7 @@ func FuzzReadStaff(f *testing.F) {
 	f.Add([]byte(readSample(f, "staff-clean.csv")))
 	f.Add([]byte(readSample(f, "staff-spreadsheet.csv")))
 	f.Fuzz(func(t *testing.T, content []byte) {
-		file, err := csvimport.ReadStaff(content)
+		file, err := csvimport.ReadStaff(content, domain.LocaleEnglish)
 		if err != nil {
 			require.ErrorAs(t, err, new(*domain.Error))
 			return

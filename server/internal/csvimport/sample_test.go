@@ -34,7 +34,7 @@ func planAreas(t *testing.T, content string, existing ...domain.Area) csvimport.
 
 func planStaff(t *testing.T, content string, existing ...domain.Account) csvimport.Plan[domain.Account] {
 	t.Helper()
-	file, err := csvimport.ReadStaff([]byte(content))
+	file, err := csvimport.ReadStaff([]byte(content), domain.LocaleEnglish)
 	require.NoError(t, err)
 	return file.PlanImport(hospitalID, existing)
 }

@@ -11,16 +11,18 @@ import (
 
 // StaffFile is a parsed file of staff records.
 type StaffFile struct {
-	source table
+	source          table
+	newRecordLocale domain.Locale
 }
 
 // ReadStaff parses a file with the column email, and optionally name, role, department and skills.
-func ReadStaff(content []byte) (StaffFile, error) {
+// The records that the file adds get newRecordLocale.
+func ReadStaff(content []byte, newRecordLocale domain.Locale) (StaffFile, error) {
 	source, err := readTable(content, staffSchema)
 	for _, current := range source.rows {
 		current.cells[contract.ImportColumnEmail] = domain.NormalizeEmail(current.cells[contract.ImportColumnEmail])
 	}
-	return StaffFile{source: source}, err
+	return StaffFile{source: source, newRecordLocale: newRecordLocale}, err
 }
 
 // PlanImport compares the rows with the hospital's existing staff records, by e-mail. A matched
@@ -39,6 +41,7 @@ func (f StaffFile) PlanImport(hospitalID uuid.UUID, existing []domain.Account) P
 			plan = planStaffChange(source, match, patch)
 		} else {
 			plan = rowPlan[domain.Account]{source: source, record: domain.NewStaffRecord(hospitalID, patch), isNew: true}
+			plan.record.Locale = f.newRecordLocale
 		}
 		plan.errors = slices.Concat(validator.validateRow(source, *patch.Email, newStaffRequest(plan.record)), skillErrors)
 		rowPlans[index] = plan

@@ -97,8 +97,8 @@ func (s *Store) saveStaff(ctx context.Context, tx *transaction, change staffChan
 	}
 	const statement = `
 		INSERT INTO accounts
-			(id, hospital_id, email, display_name, role, department, skills, available, active, created_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+			(id, hospital_id, email, display_name, role, department, skills, available, active, locale, created_at)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
 		ON CONFLICT (id) DO UPDATE SET
 			email = excluded.email, display_name = excluded.display_name, role = excluded.role,
 			department = excluded.department, skills = excluded.skills,
@@ -107,7 +107,7 @@ func (s *Store) saveStaff(ctx context.Context, tx *transaction, change staffChan
 	var batch pgx.Batch
 	for _, record := range records {
 		batch.Queue(statement, record.ID, change.hospitalID, record.Email, record.DisplayName, record.Role,
-			record.Department, record.Skills, record.Available, record.Active, now)
+			record.Department, record.Skills, record.Available, record.Active, record.Locale, now)
 	}
 	err := tx.SendBatch(ctx, &batch).Close()
 	if isUniqueViolation(err, "accounts_staff_email_key") {
