@@ -7,6 +7,7 @@ import (
 	"encoding/json"
 	"flag"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"os"
 
@@ -17,7 +18,8 @@ import (
 )
 
 func main() {
-	os.Exit(app.RunProcess(runDevServer))
+	// Request logs would scroll Expo's QR code out of the shared terminal.
+	os.Exit(app.RunProcess(runDevServer, slog.LevelWarn))
 }
 
 func runDevServer(ctx context.Context, arguments []string, environment map[string]string) error {

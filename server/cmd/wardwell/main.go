@@ -25,7 +25,7 @@ Commands:
 Settings are read from environment variables; every command but serve needs only DATABASE_URL`
 
 func main() {
-	os.Exit(app.RunProcess(runCommand))
+	os.Exit(app.RunProcess(runCommand, slog.LevelInfo))
 }
 
 func runCommand(ctx context.Context, arguments []string, environment map[string]string) error {

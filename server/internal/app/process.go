@@ -16,10 +16,10 @@ import (
 // Command is the body of an entry point.
 type Command func(ctx context.Context, arguments []string, environment map[string]string) error
 
-// RunProcess runs command with JSON logs on standard output, and returns the exit code. SIGINT or
-// SIGTERM cancels the command's context.
-func RunProcess(command Command) int {
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, nil)))
+// RunProcess runs command with JSON logs of logLevel and above on standard output, and returns the
+// exit code. SIGINT or SIGTERM cancels the command's context.
+func RunProcess(command Command, logLevel slog.Level) int {
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: logLevel})))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
