@@ -45,6 +45,23 @@ test('changes the photo with a button', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent('Photo 1 of 2');
 });
 
+test('offers zooming once the photo has loaded', async () => {
+  await renderViewer();
+
+  const source = { width: 800, height: 600 };
+  fireEvent(screen.getByTestId('viewer-image'), 'load', { nativeEvent: { source } });
+
+  expect(screen.getByText('Pinch or double-tap to zoom')).toBeOnTheScreen();
+});
+
+test('does not offer zooming for a photo that failed to load', async () => {
+  await renderViewer();
+
+  fireEvent(screen.getByTestId('viewer-image'), 'error', { nativeEvent: { error: 'timeout' } });
+
+  expect(screen.queryByText('Pinch or double-tap to zoom')).toBeNull();
+});
+
 test('does not swipe while the photo is zoomed', async () => {
   await renderViewer();
 

@@ -17,6 +17,7 @@ export default function MediaPager({ items, index, onIndexChange }) {
   const scrollRef = useRef(null);
   const [height, setHeight] = useState(0);
   const [zoomById, setZoomById] = useState({});
+  const [isLoadedById, setIsLoadedById] = useState({});
   const currentItem = items[index];
   const frame = { width, height };
   const hasSeveralPages = items.length > 1;
@@ -45,6 +46,7 @@ export default function MediaPager({ items, index, onIndexChange }) {
         media={item}
         frame={frame}
         isZoomed={Boolean(zoomById[item.id])}
+        onLoad={() => setIsLoadedById((previous) => ({ ...previous, [item.id]: true }))}
         onZoomChange={(isZoomed) => setZoomById({ ...zoomById, [item.id]: isZoomed })}
       />
     );
@@ -84,7 +86,7 @@ export default function MediaPager({ items, index, onIndexChange }) {
           />
         )}
         <Text variant="meta" color={colors.darkBody} align="center" style={styles.hint}>
-          {currentItem.type === 'image' && !currentItem.removedAt && t('media:viewer.zoomHint')}
+          {isLoadedById[currentItem.id] && !currentItem.removedAt && t('media:viewer.zoomHint')}
         </Text>
         {hasSeveralPages && (
           <IconButton

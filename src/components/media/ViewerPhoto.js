@@ -11,11 +11,16 @@ import ZoomableView from './ZoomableView';
 import { fitInside } from './zoomGeometry';
 
 /** A photo at full resolution, with its cached thumbnail while it loads. */
-export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
+export default function ViewerPhoto({ media, frame, isZoomed, onLoad, onZoomChange }) {
   const { t } = useTranslation();
   const { source, hasFailed, markFailed, retryLoad } = useMediaSource(media, 'full');
   const { source: thumbnailSource } = useMediaSource(media, 'thumbnail');
   const [aspectRatio, setAspectRatio] = useState(null);
+
+  function handleLoad({ source: { width, height } }) {
+    setAspectRatio(width / height);
+    onLoad();
+  }
 
   if (hasFailed) {
     return (
@@ -52,7 +57,7 @@ export default function ViewerPhoto({ media, frame, isZoomed, onZoomChange }) {
         contentFit="contain"
         // Zooming needs every pixel.
         allowDownscaling={false}
-        onLoad={(event) => setAspectRatio(event.source.width / event.source.height)}
+        onLoad={handleLoad}
         onError={markFailed}
         style={StyleSheet.absoluteFill}
       />
